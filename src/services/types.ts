@@ -1,0 +1,15 @@
+import type { SqlConnection } from '@/db/types';
+
+import type { PulseEngineModule } from '../../modules/pulse-engine/src/types';
+
+export interface DatabaseService {
+  connect(): Promise<SqlConnection>;
+  /** Deletes the database's file. Every connection must be closed. */
+  deleteFile(): Promise<void>;
+}
+
+/** What an entry point hands to the app. The preview passes stand-ins. */
+export interface AppServices {
+  engineModule: PulseEngineModule;
+  database: DatabaseService;
+}
