@@ -53,11 +53,12 @@ export function createAudioEngine(module: PulseEngineModule): AudioEngine {
   /** The PULSE_CLOCK_COMMAND_COUNT that the clock shows once every command is applied. */
   let expectedCommandCount = 0;
 
-  const readCommandCount = () => module.readClock()[CLOCK_INDEX.COMMAND_COUNT] ?? 0;
-
-  function countCommand() {
-    // The platform glue also stops the engine, so the clock can be ahead of this counter.
-    expectedCommandCount = Math.max(expectedCommandCount, readCommandCount()) + 1;
+  /** Counts a start, stop or seek after it has succeeded. */
+  function sendCommand(send: () => void) {
+    // The engine can be ahead of the counter: the platform stops it too, and it outlives a reload.
+    const appliedCount = module.readClock()[CLOCK_INDEX.COMMAND_COUNT] ?? 0;
+    send();
+    expectedCommandCount = Math.max(expectedCommandCount, appliedCount) + 1;
   }
 
   async function openOutput() {
@@ -85,16 +86,15 @@ export function createAudioEngine(module: PulseEngineModule): AudioEngine {
       const request = { positionSeconds };
       content = nextContent;
       pendingStart = request;
-      if (!isOutputOpen) await openOutput();
+      await openOutput();
       if (pendingStart !== request) return;
       pendingStart = null;
-      countCommand();
-      module.start(encodeContent(content), request.positionSeconds);
+      const snapshot = encodeContent(content);
+      sendCommand(() => module.start(snapshot, request.positionSeconds));
     },
     stop() {
       pendingStart = null;
-      countCommand();
-      module.stop();
+      sendCommand(() => module.stop());
     },
     update,
     setVoice(index, voice) {
@@ -110,8 +110,7 @@ export function createAudioEngine(module: PulseEngineModule): AudioEngine {
         pendingStart.positionSeconds = positionSeconds;
         return;
       }
-      countCommand();
-      module.seek(positionSeconds);
+      sendCommand(() => module.seek(positionSeconds));
     },
     setMasterLevel(level) {
       // A squared taper puts −12 dB at the fader's midpoint.
