@@ -1,0 +1,150 @@
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import type { NumberRange } from '@/constants/limits';
+import { MIN_TOUCH_SIZE } from '@/constants/tokens';
+import { clamp, roundToStep } from '@/domain/common/math';
+import { createThemedStyles, useColors } from '@/theme/theme';
+
+import { AppText } from '../AppText';
+import { type AdjustableProps, getAdjustableViewProps, useDraggedValue } from './adjustable';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+const CENTER = MIN_TOUCH_SIZE / 2;
+const ARC_RADIUS = 17;
+const ARC_WIDTH = 3;
+const CAP_RADIUS = 12;
+const SWEEP_DEGREES = 270;
+/** The vertical drag that covers the whole range. */
+const DRAG_DISTANCE = 180;
+/** Less than a scroll view's own threshold, so that the knob takes the drag first. */
+const ACTIVATION_DISTANCE = 3;
+
+interface KnobProps extends AdjustableProps {
+  range: NumberRange;
+  step: number;
+  /** A double tap returns here, and a drag ticks here. */
+  defaultValue: number;
+  /** Where the coloured arc starts; the range's minimum unless given. */
+  originValue?: number;
+  color: string;
+  /** Shown under the knob. Dragging it scrolls. */
+  caption?: string;
+}
+
+/** Degrees clockwise from the top. */
+function getAngle(value: number, range: NumberRange): number {
+  'worklet';
+  return ((value - range.min) / (range.max - range.min) - 0.5) * SWEEP_DEGREES;
+}
+
+function getArcPoint(angle: number): string {
+  'worklet';
+  const radians = (angle * Math.PI) / 180;
+  return `${CENTER + ARC_RADIUS * Math.sin(radians)} ${CENTER - ARC_RADIUS * Math.cos(radians)}`;
+}
+
+function getArcPath(angleA: number, angleB: number): string {
+  'worklet';
+  const startAngle = Math.min(angleA, angleB);
+  // An arc of zero length would not be drawn; this leaves a dot.
+  const endAngle = Math.max(angleA, angleB) + 0.01;
+  const largeArcFlag = endAngle - startAngle > 180 ? 1 : 0;
+  const radii = `${ARC_RADIUS} ${ARC_RADIUS}`;
+  return `M ${getArcPoint(startAngle)} A ${radii} 0 ${largeArcFlag} 1 ${getArcPoint(endAngle)}`;
+}
+
+export function Knob(props: KnobProps) {
+  const { value, range, step, defaultValue, originValue = range.min, color, caption } = props;
+  const colors = useColors();
+  const styles = useStyles();
+  const { displayedValue, startDrag, moveTo, endDrag } = useDraggedValue(props, [defaultValue]);
+  const unroundedValue = useSharedValue(value);
+
+  const drag = Gesture.Pan()
+    .minDistance(ACTIVATION_DISTANCE)
+    .onStart(() => {
+      unroundedValue.set(displayedValue.get());
+      startDrag();
+    })
+    .onChange(({ changeY }) => {
+      const change = (-changeY / DRAG_DISTANCE) * (range.max - range.min);
+      unroundedValue.set(clamp(unroundedValue.get() + change, range));
+      moveTo(roundToStep(unroundedValue.get(), step));
+    })
+    .onEnd(endDrag);
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onStart(() => moveTo(defaultValue));
+
+  const arcProps = useAnimatedProps(() => ({
+    d: getArcPath(getAngle(originValue, range), getAngle(displayedValue.get(), range)),
+  }));
+  const pointerStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${getAngle(displayedValue.get(), range)}deg` }],
+  }));
+  const viewProps = getAdjustableViewProps(props, range, (direction) =>
+    props.onChange(clamp(roundToStep(value + direction * step, step), range)),
+  );
+
+  return (
+    <View style={styles.container}>
+      <GestureDetector gesture={Gesture.Race(drag, doubleTap)}>
+        <View style={styles.dial} {...viewProps}>
+          <Svg width={MIN_TOUCH_SIZE} height={MIN_TOUCH_SIZE} fill="none">
+            <Path
+              d={getArcPath(-SWEEP_DEGREES / 2, SWEEP_DEGREES / 2)}
+              stroke={colors.surfaceRaised}
+              strokeWidth={ARC_WIDTH}
+              strokeLinecap="round"
+            />
+            <AnimatedPath
+              animatedProps={arcProps}
+              stroke={color}
+              strokeWidth={ARC_WIDTH}
+              strokeLinecap="round"
+            />
+            <Circle cx={CENTER} cy={CENTER} r={CAP_RADIUS} fill={colors.surfaceRaised} />
+          </Svg>
+          <Animated.View style={[styles.pointerLayer, pointerStyle]}>
+            <View style={styles.pointer} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {caption !== undefined && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          isNumeric
+          isCompact
+          aria-hidden
+          style={styles.caption}
+        >
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { alignItems: 'center' },
+  dial: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  pointerLayer: { position: 'absolute', inset: 0, alignItems: 'center' },
+  pointer: {
+    marginTop: CENTER - CAP_RADIUS + 1,
+    width: 2,
+    height: 8,
+    borderRadius: 1,
+    backgroundColor: colors.textPrimary,
+  },
+  caption: { marginTop: -2 },
+}));

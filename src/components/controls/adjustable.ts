@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import type { ViewProps } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { NumberRange } from '@/constants/limits';
+
+import { playSelectionHaptic } from '../haptics';
+
+/** What knobs and sliders have in common. */
+export interface AdjustableProps {
+  /** What a screen reader says, such as "Voice 2 level". */
+  label: string;
+  value: number;
+  /** The spoken value with its unit. */
+  valueText: string;
+  onChange(value: number): void;
+  /** These two bracket a drag, so that its changes can be one undo step. */
+  onGestureStart?(): void;
+  onGestureEnd?(): void;
+}
+
+/** Makes a view an adjustable element; `adjust` receives 1 for an increment and −1 for a decrement. */
+export function getAdjustableViewProps(
+  { label, value, valueText }: AdjustableProps,
+  range: NumberRange,
+  adjust: (direction: 1 | -1) => void,
+): ViewProps {
+  // The native accessibility value holds integers.
+  const percent = Math.round((100 * (value - range.min)) / (range.max - range.min));
+  return {
+    accessible: true,
+    role: 'slider',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': percent,
+    'aria-valuetext': valueText,
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) => {
+      if (nativeEvent.actionName === 'increment') adjust(1);
+      if (nativeEvent.actionName === 'decrement') adjust(-1);
+    },
+  };
+}
+
+/**
+ * Holds a control's value on the UI thread. A drag moves it there at once, through the returned
+ * worklets, and reports each change to JavaScript; otherwise it follows the `value` prop.
+ */
+export function useDraggedValue(props: AdjustableProps, detents: readonly number[]) {
+  const { value, onChange, onGestureStart, onGestureEnd } = props;
+  const displayedValue = useSharedValue(value);
+  const isDragging = useSharedValue(false);
+
+  useEffect(() => {
+    if (!isDragging.get()) displayedValue.set(value);
+  }, [value, displayedValue, isDragging]);
+
+  const reportChange = (nextValue: number) => {
+    onChange(nextValue);
+    if (detents.includes(nextValue)) playSelectionHaptic();
+  };
+
+  const startDrag = () => {
+    'worklet';
+    isDragging.set(true);
+    if (onGestureStart) scheduleOnRN(onGestureStart);
+  };
+
+  const moveTo = (nextValue: number) => {
+    'worklet';
+    if (nextValue === displayedValue.get()) return;
+    displayedValue.set(nextValue);
+    scheduleOnRN(reportChange, nextValue);
+  };
+
+  const endDrag = () => {
+    'worklet';
+    isDragging.set(false);
+    if (onGestureEnd) scheduleOnRN(onGestureEnd);
+  };
+
+  return { displayedValue, isDragging, startDrag, moveTo, endDrag };
+}

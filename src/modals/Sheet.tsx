@@ -1,0 +1,184 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/controls/IconButton';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { RADIUS, SPACING } from '@/constants/tokens';
+import { useContainerSize } from '@/hooks/useContainerSize';
+import { addAlpha, createThemedStyles } from '@/theme/theme';
+
+import { useDialogStore } from './dialogStore';
+
+const MAX_SHEET_WIDTH = 560;
+const TALL_SNAP_POINTS = ['92%'];
+const ANIMATION_DURATION_MS = 220;
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  icon?: LucideIcon;
+  /** While true, a swipe or a tap outside does not close it; the close button still asks to. */
+  isLocked?: boolean;
+  /** Takes the full height, so that it does not resize as a list changes. */
+  isTall?: boolean;
+  /** The user asks to close it. Set `isOpen` to false. */
+  onClose(): void;
+  /** Rendered at the app's root: contexts of the screen do not reach it. Scrolls when too high. */
+  children: ReactNode;
+}
+
+/** A bottom sheet above the whole app. Its content is mounted anew at each opening. */
+export function Sheet(props: SheetProps) {
+  const { isOpen } = props;
+  const [presentation, setPresentation] = useState({ isOpen, count: 0, isMounted: isOpen });
+  if (presentation.isOpen !== isOpen) {
+    setPresentation({ isOpen, count: presentation.count + Number(isOpen), isMounted: true });
+  }
+
+  useEffect(() => {
+    if (isOpen) return;
+    const unmount = () => setPresentation((last) => ({ ...last, isMounted: false }));
+    const timer = setTimeout(unmount, ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
+  if (!presentation.isMounted) return null;
+  return (
+    <Portal key={presentation.count}>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}
+
+/** Registers an open sheet with the dialog store and with Android's back action. */
+function useOpenSheet(isOpen: boolean, onClose: () => void) {
+  const store = useDialogStore();
+  const handleBack = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const addToCount = (change: number) =>
+      store.setState((state) => ({ openSheetCount: state.openSheetCount + change }));
+    addToCount(1);
+    return () => addToCount(-1);
+  }, [isOpen, store]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBack);
+    return () => subscription.remove();
+  }, [isOpen]);
+}
+
+function SheetPanel({ isOpen, title, icon, isLocked, isTall, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [{ width }, onLayout] = useContainerSize();
+  useOpenSheet(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen) return;
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  const renderBackdrop = (backdropProps: BottomSheetBackdropProps) => (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.62}
+      pressBehavior={isLocked ? 'none' : 'close'}
+    />
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      onLayout={onLayout}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      {width > 0 && (
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={insets.top + SPACING.screen}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose={!isLocked}
+          enableOverDrag={false}
+          keyboardBlurBehavior="restore"
+          backdropComponent={renderBackdrop}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="always">
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.section }]}>
+              <SectionTitle
+                title={title}
+                icon={icon}
+                accessory={
+                  <IconButton
+                    icon={X}
+                    color="textSecondary"
+                    label="Close"
+                    onPress={onClose}
+                    style={styles.closeButton}
+                  />
+                }
+              />
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      )}
+    </View>
+  );
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  closing: { pointerEvents: 'none' },
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: SPACING.gap,
+    borderRadius: RADIUS.pill,
+    backgroundColor: addAlpha(colors.textSecondary, 0.5),
+  },
+  content: { gap: SPACING.screen, paddingHorizontal: SPACING.screen + SPACING.xs },
+  closeButton: { marginRight: -SPACING.gap },
+}));
