@@ -62,6 +62,7 @@ const reactNativeProject = {
 
 module.exports = {
   projects: [unitProject, reactNativeProject],
+  globalSetup: '<rootDir>/test/setup/buildEngine.ts',
   // The first test of a file also pays for transforming the modules that it loads lazily.
   testTimeout: 120_000,
 };
