@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import type { PreviewControls } from '../../dev/previewControls';
+
+/** A development server's first bundle takes minutes on a slow machine. */
+const STARTUP_TIMEOUT_MS = 180_000;
+
+export async function openApp(page: Page, path = '/'): Promise<void> {
+  await page.goto(path, { timeout: STARTUP_TIMEOUT_MS });
+  await page.locator('#startup').waitFor({ state: 'detached' });
+}
+
+/** Ends the app without letting it save, and starts it again on the same storage. */
+export async function forceQuitAndReopen(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const eventName of ['visibilitychange', 'pagehide', 'beforeunload']) {
+      window.addEventListener(eventName, (event) => event.stopImmediatePropagation(), true);
+    }
+  });
+  await openApp(page, page.url());
+}
+
+/** Sends the app to the background or brings it back, as AppState sees it. */
+export async function setAppInBackground(page: Page, isInBackground: boolean): Promise<void> {
+  await page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isInBackground ? 'hidden' : 'visible',
+  );
+}
+
+/** Calls one of the preview's controls, such as `simulate(page, 'setOutputBusy', true)`. */
+export async function simulate<Name extends keyof PreviewControls>(
+  page: Page,
+  name: Name,
+  ...args: Parameters<PreviewControls[Name]>
+): Promise<void> {
+  await page.evaluate(
+    (call) => Reflect.apply(window.previewControls[call.name as Name], undefined, call.args),
+    { name: name as string, args: args as unknown[] },
+  );
+}
