@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
+// docs/device-checks.md describes the environment variables.
 const APPLICATION_ID = process.env.OVERPULSE_APPLICATION_ID ?? 'com.overpulse.app';
+const HAS_AUDIO_UNIT = process.env.OVERPULSE_AUDIO_UNIT !== '0';
 const BACKGROUND_COLOR = '#1C1C1C';
 
 /** Apple's reason codes for the APIs that could identify a device. */
@@ -25,6 +27,7 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.OVERPULSE_APPLE_TEAM_ID,
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
@@ -64,6 +67,7 @@ const config: ExpoConfig = {
     ],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     './plugins/withOfflineRelease',
+    ...(HAS_AUDIO_UNIT ? ['./plugins/withAudioUnit'] : []),
   ],
   experiments: { reactCompiler: true },
 };
