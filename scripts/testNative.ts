@@ -3,7 +3,7 @@
 
 import { spawnSync } from 'node:child_process';
 
-const REQUIRED_PROGRAMS = ['cmake', 'java', 'kotlinc', 'ktlint', 'ruby'];
+const REQUIRED_PROGRAMS = ['cmake', 'javac', 'kotlinc', 'ktlint', 'ruby'];
 
 const missingPrograms = REQUIRED_PROGRAMS.filter(
   (program) => spawnSync('which', [program]).status !== 0,

@@ -15,8 +15,12 @@ const PORTABLE_SOURCE_PATHS = ['AudioOutput', 'ExportJobs', 'LiveEngine', 'Nativ
 
 const buildDirectory = createTemporaryDirectory();
 const testJarPath = path.join(buildDirectory, 'tests.jar');
-const kotlincPath = realpathSync(runProgram('which', ['kotlinc']).stdout.trim());
-const assertionsJarPath = path.join(kotlincPath, '../../lib/kotlin-test.jar');
+const assertionsJarPath = path.join(findInstallDirectory('kotlinc'), 'lib/kotlin-test.jar');
+
+/** Returns the parent of the bin directory that holds `program`. */
+function findInstallDirectory(program) {
+  return path.join(realpathSync(runProgram('which', [program]).stdout.trim()), '../..');
+}
 
 function writeSnapshots() {
   const patch = { ...createDefaultPatch(), baseRateHz: 220 };
@@ -41,7 +45,9 @@ function writeSnapshots() {
 }
 
 beforeAll(() => {
-  runProgram('cmake', ['-S', ANDROID_DIRECTORY, '-B', buildDirectory]);
+  runProgram('cmake', ['-S', ANDROID_DIRECTORY, '-B', buildDirectory], {
+    env: { JAVA_HOME: findInstallDirectory('javac') },
+  });
   runProgram('cmake', ['--build', buildDirectory, '--parallel', '2']);
   runProgram('kotlinc', [
     ...['-Werror', '-include-runtime', '-classpath', assertionsJarPath, '-d', testJarPath],
