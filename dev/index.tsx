@@ -1,7 +1,13 @@
 // Entry of the browser preview.
 
+import { TextInput } from 'react-native';
+
 import { showStartupMessage } from './page/startupMessage';
 import { startPreview } from './startPreview';
+
+// @gorhom/bottom-sheet calls this function, which react-native-web has under its former name.
+TextInput.State.currentlyFocusedInput = TextInput.State
+  .currentlyFocusedField as unknown as typeof TextInput.State.currentlyFocusedInput;
 
 async function startPage(): Promise<void> {
   if (!window.isSecureContext) {

@@ -1,16 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
 
 import { devDependencies } from '../../package.json';
-import type { ClangRequest, ClangResponse } from './clangWorker';
+import type { BuildStep } from './clangProcess';
+import { runBuildStages } from './runBuildStages';
 import {
   collectIncludedFiles,
-  computeCacheKey,
   listPublicFunctions,
+  listStandardHeaders,
   PUBLIC_HEADER_DIRECTORY,
   readSourceFiles,
   type SourceFiles,
@@ -19,7 +17,7 @@ import {
 const SOURCE_DIRECTORY = path.join(__dirname, '../../modules/pulse-engine/cpp');
 const CACHE_DIRECTORY = path.join(__dirname, '../../build/wasm');
 const COMPILER_VERSION = devDependencies['@yowasp/clang'];
-const MAX_WORKER_COUNT = 4;
+const STANDARD_HEADER_NAME = 'standard.h';
 const STACK_SIZE_BYTES = 1 << 20;
 
 const COMPILE_FLAGS = [
@@ -32,6 +30,12 @@ const COMPILE_FLAGS = [
   '-I.',
   `-I${PUBLIC_HEADER_DIRECTORY}`,
 ];
+const PRECOMPILE_FLAGS = [
+  '-Xclang',
+  '-fno-pch-timestamp',
+  '-fpch-instantiate-templates',
+  '-xc++-header',
+];
 const LINK_FLAGS = [
   '-fno-exceptions',
   '-mexec-model=reactor',
@@ -40,57 +44,50 @@ const LINK_FLAGS = [
   '-Wl,--strip-debug,--export=malloc,--export=free',
 ];
 
-/** A clang invocation and the cache file that holds its output. */
-interface BuildStep extends ClangRequest {
-  outputPath: string;
+/** Returns a path in the cache that changes whenever `inputs` or the compiler do. */
+function getCachePath(name: string, extension: string, inputs: unknown): string {
+  const hash = createHash('sha256').update(JSON.stringify([COMPILER_VERSION, inputs]));
+  return path.join(CACHE_DIRECTORY, `${name}-${hash.digest('hex').slice(0, 16)}${extension}`);
 }
 
-function createCompileStep(sources: SourceFiles, filePath: string): BuildStep {
-  const args = [...COMPILE_FLAGS, '-c', filePath];
-  const files = collectIncludedFiles(sources, filePath);
-  const cacheKey = computeCacheKey([COMPILER_VERSION, args, [...files]]);
-  const outputPath = path.join(CACHE_DIRECTORY, `${path.parse(filePath).name}-${cacheKey}.o`);
-  return { args, files, outputPath };
+/** Parsing the standard library is most of each file's compile time, so it is done once. */
+function createPrecompileStep(allSources: SourceFiles): BuildStep {
+  const content = listStandardHeaders(allSources)
+    .map((name) => `#include <${name}>\n`)
+    .join('');
+  const args = [...COMPILE_FLAGS, ...PRECOMPILE_FLAGS, STANDARD_HEADER_NAME];
+  return {
+    args,
+    sources: new Map([[STANDARD_HEADER_NAME, content]]),
+    inputPaths: [],
+    outputPath: getCachePath('standard', '.pch', [args, content]),
+  };
 }
 
-async function runStep(worker: Worker, step: BuildStep): Promise<void> {
-  worker.postMessage(step);
-  const [{ output, diagnostics }] = (await once(worker, 'message')) as [ClangResponse];
-  if (!output) throw new Error(`clang++ ${step.args.join(' ')} failed:\n${diagnostics}`);
-  // The rename is atomic, so a concurrent build never reads a partial file.
-  const temporaryPath = `${step.outputPath}.${randomUUID()}`;
-  writeFileSync(temporaryPath, output);
-  renameSync(temporaryPath, step.outputPath);
+function createCompileStep(
+  allSources: SourceFiles,
+  filePath: string,
+  precompileStep: BuildStep,
+): BuildStep {
+  const sources = collectIncludedFiles(allSources, filePath);
+  const headerPath = precompileStep.outputPath;
+  return {
+    args: [...COMPILE_FLAGS, '-include-pch', path.basename(headerPath), '-c', filePath],
+    sources: new Map([...sources, ...precompileStep.sources]),
+    inputPaths: [headerPath],
+    outputPath: getCachePath(path.parse(filePath).name, '.o', [COMPILE_FLAGS, [...sources]]),
+  };
 }
 
-async function compileAndLink(
-  compileSteps: BuildStep[],
-  linkFlags: string[],
-  outputPath: string,
-): Promise<void> {
-  const queue = compileSteps.filter((step) => !existsSync(step.outputPath));
-  console.error(`Compiling the audio engine to WebAssembly (${queue.length} changed files)…`);
-  const workerCount = Math.max(1, Math.min(queue.length, availableParallelism(), MAX_WORKER_COUNT));
-  const workers = Array.from(
-    { length: workerCount },
-    () => new Worker(path.join(__dirname, 'clangWorker.ts'), { execArgv: ['-r', 'tsx/cjs'] }),
-  );
-  try {
-    await Promise.all(
-      workers.map(async (worker) => {
-        for (let step = queue.shift(); step; step = queue.shift()) {
-          if (!existsSync(step.outputPath)) await runStep(worker, step);
-        }
-      }),
-    );
-    const files = new Map(
-      compileSteps.map((step) => [path.basename(step.outputPath), readFileSync(step.outputPath)]),
-    );
-    const args = [...linkFlags, ...files.keys()];
-    await runStep(workers[0] as Worker, { args, files, outputPath });
-  } finally {
-    await Promise.all(workers.map((worker) => worker.terminate()));
-  }
+function createLinkStep(allSources: SourceFiles, compileSteps: BuildStep[]): BuildStep {
+  const inputPaths = compileSteps.map((step) => step.outputPath);
+  const args = [
+    ...LINK_FLAGS,
+    ...listPublicFunctions(allSources).map((name) => `-Wl,--export-if-defined=${name}`),
+    ...inputPaths.map((inputPath) => path.basename(inputPath)),
+  ];
+  const outputPath = getCachePath('pulse_engine', '.wasm', args);
+  return { args, sources: new Map(), inputPaths, outputPath };
 }
 
 /**
@@ -99,20 +96,16 @@ async function compileAndLink(
  */
 export async function buildEngineWasm(): Promise<string> {
   const sources = readSourceFiles(SOURCE_DIRECTORY);
+  const precompileStep = createPrecompileStep(sources);
   const compileSteps = [...sources.keys()]
     .filter((filePath) => filePath.endsWith('.cpp'))
-    .map((filePath) => createCompileStep(sources, filePath));
-  const linkFlags = [
-    ...LINK_FLAGS,
-    ...listPublicFunctions(sources).map((name) => `-Wl,--export-if-defined=${name}`),
-  ];
-  const objectNames = compileSteps.map((step) => path.basename(step.outputPath));
-  const cacheKey = computeCacheKey([linkFlags, objectNames]);
-  const outputPath = path.join(CACHE_DIRECTORY, `pulse_engine-${cacheKey}.wasm`);
+    .map((filePath) => createCompileStep(sources, filePath, precompileStep));
+  const linkStep = createLinkStep(sources, compileSteps);
 
-  if (!existsSync(outputPath)) {
+  if (!existsSync(linkStep.outputPath)) {
+    console.error('Compiling the audio engine to WebAssembly…');
     mkdirSync(CACHE_DIRECTORY, { recursive: true });
-    await compileAndLink(compileSteps, linkFlags, outputPath);
+    await runBuildStages([[precompileStep], compileSteps, [linkStep]]);
   }
-  return outputPath;
+  return linkStep.outputPath;
 }

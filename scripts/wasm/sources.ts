@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -44,6 +43,10 @@ export function listPublicFunctions(sources: SourceFiles): string[] {
     .flatMap(([, content]) => content.replace(/\/\/.*/g, '').match(/\bpulse_\w+(?=\()/g) ?? []);
 }
 
-export function computeCacheKey(inputs: unknown): string {
-  return createHash('sha256').update(JSON.stringify(inputs)).digest('hex').slice(0, 16);
+/** Returns the C++ standard headers that any of the files include, sorted. */
+export function listStandardHeaders(sources: SourceFiles): string[] {
+  const names = [...sources.values()].flatMap(
+    (content) => content.match(/(?<=^#include <)\w+(?=>)/gm) ?? [],
+  );
+  return [...new Set(names)].sort();
 }
