@@ -7,7 +7,7 @@ if [[ -f "$PROJECT_DIR/.xcode.env.local" ]]; then
   source "$PROJECT_DIR/.xcode.env.local"
 fi
 
-cd "$PROJECT_DIR/.."
+cd "$(dirname "$0")/../../.."
 export PROJECT_ROOT="$PWD"
 export ENTRY_FILE="$PROJECT_ROOT/index.plugin.ts"
 # The app's phase writes main.jsbundle to the same build directory.
