@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import {
   CodeGenerator,
   type ConfigPlugin,
+  IOSConfig,
   withDangerousMod,
   withEntitlementsPlist,
   withPodfile,
@@ -31,6 +32,8 @@ interface BuildPhaseReference {
   value: string;
   comment: string;
 }
+
+const { unquote } = IOSConfig.XcodeUtils;
 
 const getAppGroup = (config: ExpoConfig) => `group.${config.ios?.bundleIdentifier}`;
 
@@ -93,7 +96,7 @@ function getBuildSettings(config: ExpoConfig, deploymentTarget: string): Record<
 }
 
 function applyBuildSettings(project: XcodeProject, listId: string, config: ExpoConfig): void {
-  const deploymentTarget = project.getBuildProperty('IPHONEOS_DEPLOYMENT_TARGET');
+  const deploymentTarget = unquote(project.getBuildProperty('IPHONEOS_DEPLOYMENT_TARGET'));
   const settings = Object.entries(getBuildSettings(config, deploymentTarget));
   for (const { value } of project.pbxXCConfigurationList()[listId].buildConfigurations) {
     const { buildSettings } = project.pbxXCBuildConfigurationSection()[value];
@@ -132,7 +135,8 @@ function deleteUndefinedValues(section: Record<string, Record<string, unknown>>)
 const withTarget: ConfigPlugin = (config) =>
   withXcodeProject(config, (modConfig) => {
     const project = modConfig.modResults;
-    if (project.pbxTargetByName(TARGET_NAME)) return modConfig;
+    const targets = IOSConfig.Target.getNativeTargets(project);
+    if (targets.some(([, { name }]) => unquote(name) === TARGET_NAME)) return modConfig;
 
     // Without these sections, addTarget silently skips the app's dependency on the extension.
     project.hash.project.objects.PBXTargetDependency ??= {};

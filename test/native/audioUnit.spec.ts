@@ -15,11 +15,12 @@ const APPLICATION_ID = 'org.example.pulse';
 const TARGET_NAME = 'OverpulseAudioUnit';
 const { getPbxproj, unquote } = IOSConfig.XcodeUtils;
 
-const iosDirectory = setUpPrebuild('ios', {
+const env = {
   OVERPULSE_APPLICATION_ID: APPLICATION_ID,
   OVERPULSE_APPLE_TEAM_ID: 'ABCDE12345',
   OVERPULSE_AUDIO_UNIT: '1',
-});
+};
+const iosDirectory = setUpPrebuild('ios', env);
 
 let project;
 let extensionTarget;
@@ -161,4 +162,17 @@ describe('the pods', () => {
   test('include no module that takes over the root view', () => {
     expect(resolveAudioUnitModules().flatMap((module) => module.reactDelegateHandlers)).toEqual([]);
   });
+});
+
+test('a prebuild over the existing project adds nothing twice', () => {
+  const readGeneratedFiles = () =>
+    [project.filepath, path.join(iosDirectory, 'Podfile')].map((file) =>
+      readFileSync(file, 'utf8'),
+    );
+  const expectedFiles = readGeneratedFiles();
+  runProgram('npx', ['expo', 'prebuild', '--no-install', '--no-clean', '--platform', 'ios'], {
+    cwd: path.dirname(iosDirectory),
+    env,
+  });
+  expect(readGeneratedFiles()).toEqual(expectedFiles);
 });
