@@ -85,7 +85,6 @@ function getBuildSettings(config: ExpoConfig, deploymentTarget: string): Record<
     // The App Store requires the extension's versions to equal the app's.
     CURRENT_PROJECT_VERSION: config.ios?.buildNumber ?? '1',
     MARKETING_VERSION: config.version ?? '1.0.0',
-    DEVELOPMENT_TEAM: config.ios?.appleTeamId ?? '',
     INFOPLIST_FILE: INFO_PLIST_PATH,
     IPHONEOS_DEPLOYMENT_TARGET: deploymentTarget,
     OVERPULSE_APP_GROUP: getAppGroup(config),
@@ -144,6 +143,7 @@ const withTarget: ConfigPlugin = (config) =>
     const target = project.addTarget(TARGET_NAME, 'app_extension');
     moveEmbedPhaseAfterResources(project);
     applyBuildSettings(project, target.pbxNativeTarget.buildConfigurationList, modConfig);
+    IOSConfig.DevelopmentTeam.updateDevelopmentTeamForPbxproj(project, modConfig.ios?.appleTeamId);
     addFilesAndPhases(project, target.uuid);
     deleteUndefinedValues(project.pbxFileReferenceSection());
     return modConfig;
