@@ -1,10 +1,15 @@
-import type { Patch, RateCurvePoint, ReverbType, Voice, Voicing } from '@/domain/patch/types';
+import type {
+  LibraryKind,
+  Patch,
+  RateCurvePoint,
+  ReverbType,
+  Voice,
+  Voicing,
+} from '@/domain/patch/types';
 
 import type { SqlConnection } from './types';
 import { upsertRows } from './upsertRows';
 
-/** A draft is unsaved Lab work that was set aside when another patch was loaded. */
-export type LibraryKind = 'preset' | 'savedClip' | 'draft';
 /** `working` is the Lab's patch; `clip` is owned by a clip on a timeline. */
 export type PatchKind = LibraryKind | 'working' | 'clip';
 

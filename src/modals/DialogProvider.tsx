@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmSheet, MenuSheet } from './DialogSheets';
@@ -7,9 +7,20 @@ import { createDialogStore, DialogContext, useDialogState } from './dialogStore'
 import { PromptSheet } from './PromptSheet';
 import { Toast } from './Toast';
 
+interface DialogProviderProps {
+  /** A toast to show on mounting. */
+  initialMessage?: string | null;
+  children: ReactNode;
+}
+
 /** Hosts every sheet, dialog and toast above its children. Sheets see the contexts above it. */
-export function DialogProvider({ children }: { children: ReactNode }) {
+export function DialogProvider({ initialMessage, children }: DialogProviderProps) {
   const [store] = useState(createDialogStore);
+
+  useEffect(() => {
+    if (initialMessage) store.getState().dialogs.showToast(initialMessage);
+  }, [initialMessage, store]);
+
   return (
     <DialogContext value={store}>
       <PortalProvider>

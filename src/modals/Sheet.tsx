@@ -27,6 +27,8 @@ interface SheetProps {
   isOpen: boolean;
   title: string;
   icon?: LucideIcon;
+  /** A control beside the close button. */
+  accessory?: ReactNode;
   /** While true, a swipe or a tap outside does not close it; the close button still asks to. */
   isLocked?: boolean;
   /** Takes the full height, so that it does not resize as a list changes. */
@@ -83,7 +85,8 @@ function useOpenSheet(isOpen: boolean, onClose: () => void) {
   }, [isOpen]);
 }
 
-function SheetPanel({ isOpen, title, icon, isLocked, isTall, onClose, children }: SheetProps) {
+function SheetPanel(props: SheetProps) {
+  const { isOpen, title, icon, accessory, isLocked, isTall, onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
@@ -142,13 +145,16 @@ function SheetPanel({ isOpen, title, icon, isLocked, isTall, onClose, children }
                 title={title}
                 icon={icon}
                 accessory={
-                  <IconButton
-                    icon={X}
-                    color="textSecondary"
-                    label="Close"
-                    onPress={onClose}
-                    style={styles.closeButton}
-                  />
+                  <>
+                    {accessory}
+                    <IconButton
+                      icon={X}
+                      color="textSecondary"
+                      label="Close"
+                      onPress={onClose}
+                      style={styles.closeButton}
+                    />
+                  </>
                 }
               />
               {children}

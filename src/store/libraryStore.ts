@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { deletePatch, type LibraryKind, savePatches } from '@/db/patches';
+import { deletePatch, savePatches } from '@/db/patches';
 import { createPatch } from '@/domain/patch/patches';
-import type { Patch, PatchDefinition } from '@/domain/patch/types';
+import type { LibraryKind, Patch, PatchDefinition } from '@/domain/patch/types';
 
 import type { AutosaveStore } from './autosaveStore';
 import { createStoreContext } from './createStoreContext';

@@ -23,7 +23,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Segments share the width equally, so give one inside a row. */
   style?: StyleProp<ViewStyle>;
 }

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, type NumberRange } from '@/constants/limits';
+import { MAX_NAME_LENGTH, type NumberRange, PAN_RANGE } from '@/constants/limits';
 
 import { formatNumber } from './format';
 import { isInRange } from './math';
@@ -7,6 +7,7 @@ import { fail, type Result, succeed } from './result';
 const QUANTITY_PATTERN = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))\s*(\D*)$/;
 /** "1,000" is one thousand in some locales and one in others. */
 const AMBIGUOUS_COMMA_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+const PAN_PATTERN = /^([lr])\s*(\d+)\s*%?$/;
 
 export interface Quantity {
   value: number;
@@ -51,4 +52,16 @@ export function parseName(text: string): Result<string> {
     return fail(`A name needs 1 to ${MAX_NAME_LENGTH} characters.`);
   }
   return succeed(name);
+}
+
+/** Reads "C", "L 40", "r70" or a number from −1 to 1. */
+export function parsePan(text: string): Result<number> {
+  const input = normalizeInput(text);
+  if (['c', 'centre', 'center'].includes(input)) return succeed(0);
+  const [, side, percent] = PAN_PATTERN.exec(input) ?? [];
+  const pan = side
+    ? (Number(percent) / 100) * (side === 'l' ? -1 : 1)
+    : parseQuantity(input)?.value;
+  if (pan !== undefined && isInRange(pan, PAN_RANGE)) return succeed(pan + 0);
+  return fail('Enter a position from L 100 to R 100, or C for the centre.');
 }

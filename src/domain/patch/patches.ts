@@ -3,7 +3,14 @@ import { DEFAULT_LEVEL_DB } from '@/constants/limits';
 import { createId } from '../common/id';
 import { getAutomaticName, summarizeRatios } from '../music/chords';
 import { getRateReadout } from '../music/rates';
-import type { Patch, PatchDefinition, Ratio, ReverbType, Voice } from './types';
+import {
+  type Patch,
+  type PatchDefinition,
+  type Ratio,
+  REVERB_TYPES,
+  type ReverbType,
+  type Voice,
+} from './types';
 
 const DEFAULT_RATE_HZ = 2;
 export const DEFAULT_REVERB_MIX = 0.3;
@@ -14,6 +21,8 @@ export const REVERB_LABELS: Record<ReverbType, string> = {
   hall: 'Hall',
   shimmer: 'Shimmer',
 };
+
+export const REVERB_OPTIONS = REVERB_TYPES.map((value) => ({ value, label: REVERB_LABELS[value] }));
 
 export function createVoice({ numerator, denominator }: Ratio): Voice {
   const levelDb = DEFAULT_LEVEL_DB;

@@ -45,3 +45,6 @@ export interface Patch {
 export type PatchDefinition = Omit<Patch, 'id' | 'createdAt' | 'voices'> & {
   voices: Omit<Voice, 'id'>[];
 };
+
+/** A draft is unsaved Lab work that was set aside when another patch was loaded. */
+export type LibraryKind = 'preset' | 'savedClip' | 'draft';

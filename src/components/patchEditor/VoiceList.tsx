@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { MAX_VOICE_COUNT } from '@/constants/limits';
+import { SPACING } from '@/constants/tokens';
+import { addVoice } from '@/domain/patch/edits';
+import { useContainerSize } from '@/hooks/useContainerSize';
+import { usePatchEditor } from '@/store/patchEditor/patchEditorStore';
+import { useFontScale } from '@/theme/fontScale';
+
+import { AppText } from '../AppText';
+import { Button } from '../controls/Button';
+import { VoiceCaption, type VoiceCaptionProps } from './VoiceCaption';
+import { VoiceStrip } from './VoiceStrip';
+
+const MIN_ONE_LINE_STRIP_WIDTH = 332;
+
+interface VoiceListProps {
+  /** Replaces each strip's interval name and rate; the plug-in shows its MIDI channel. */
+  Caption?: ComponentType<VoiceCaptionProps>;
+}
+
+export function VoiceList({ Caption = VoiceCaption }: VoiceListProps) {
+  const voiceIds = usePatchEditor(useShallow(({ patch }) => patch.voices.map(({ id }) => id)));
+  const edit = usePatchEditor((state) => state.edit);
+  const [{ width }, onLayout] = useContainerSize();
+  const fontScale = useFontScale();
+  const isStacked = width > 0 && width / fontScale < MIN_ONE_LINE_STRIP_WIDTH;
+
+  return (
+    <View onLayout={onLayout}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading">
+          Voices
+          <AppText variant="caption" color="textSecondary" style={styles.count}>
+            {`  ${voiceIds.length} of ${MAX_VOICE_COUNT}`}
+          </AppText>
+        </AppText>
+        <Button
+          title="Add voice"
+          icon={Plus}
+          variant="plain"
+          isDisabled={voiceIds.length >= MAX_VOICE_COUNT}
+          onPress={() => edit(addVoice)}
+        />
+      </View>
+      <View style={styles.strips}>
+        {voiceIds.map((voiceId, index) => (
+          <VoiceStrip
+            key={voiceId}
+            voiceId={voiceId}
+            index={index}
+            isStacked={isStacked}
+            Caption={Caption}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+  },
+  count: { lineHeight: 22 },
+  strips: { gap: SPACING.gap },
+});

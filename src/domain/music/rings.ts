@@ -1,0 +1,61 @@
+import { TONE_THRESHOLD_HZ } from '@/constants/limits';
+
+import type { Ratio } from '../patch/types';
+import { getCommonCycle } from './ratios';
+
+/** From this rate to the threshold, dots give way to the steady ring. */
+const BLEND_START_HZ = 10;
+const BLEND_STEP_COUNT = 6;
+const FLASH_DECAY_SECONDS = 0.09;
+const MAX_HAND_TURNS_PER_SECOND = 2;
+
+export interface RingCycle {
+  dotCount: number;
+  /** One turn of the ring, in cycles of the base rate. */
+  baseCycleCount: number;
+}
+
+export interface Flash {
+  dotIndex: number;
+  /** 1 at the onset, 0 just before the next one. */
+  intensity: number;
+}
+
+/** One turn is the common cycle. If that needs too many dots, each ring turns on its own. */
+export function getRingCycles(ratios: readonly Ratio[]): RingCycle[] {
+  const cycle = getCommonCycle(ratios);
+  if (!cycle) {
+    return ratios.map((ratio) => ({
+      dotCount: ratio.numerator,
+      baseCycleCount: ratio.denominator,
+    }));
+  }
+  return cycle.pulseCounts.map((dotCount) => ({ dotCount, baseCycleCount: cycle.baseCycleCount }));
+}
+
+/** 0 for clear pulses and 1 for a tone, in few steps so that a sweep seldom redraws the rings. */
+export function getToneBlend(frequencyHz: number): number {
+  const blend = (frequencyHz - BLEND_START_HZ) / (TONE_THRESHOLD_HZ - BLEND_START_HZ);
+  return Math.floor(Math.min(1, Math.max(0, blend)) * BLEND_STEP_COUNT) / BLEND_STEP_COUNT;
+}
+
+/** The dot of a ring's latest onset, and how brightly it still shows. */
+export function getFlash(cycle: RingCycle, basePhase: number, baseRateHz: number): Flash {
+  'worklet';
+  const pulsesPerBaseCycle = cycle.dotCount / cycle.baseCycleCount;
+  const pulsePhase = basePhase * pulsesPerBaseCycle;
+  // A negative phase is heard before the first onset, because of the output latency.
+  if (pulsePhase < 0) return { dotIndex: 0, intensity: 0 };
+  const periodFraction = pulsePhase % 1;
+  const secondsSinceOnset = periodFraction / (baseRateHz * pulsesPerBaseCycle);
+  return {
+    dotIndex: Math.floor(pulsePhase) % cycle.dotCount,
+    intensity: Math.exp(-secondsSinceOnset / FLASH_DECAY_SECONDS) * (1 - periodFraction),
+  };
+}
+
+/** The hand fades out between two and three turns per second. */
+export function getHandOpacity(turnsPerSecond: number): number {
+  'worklet';
+  return Math.min(1, Math.max(0, MAX_HAND_TURNS_PER_SECOND + 1 - turnsPerSecond));
+}
