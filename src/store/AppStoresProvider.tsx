@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { AnimationClockProvider } from '@/components/AnimationClockProvider';
+import { AudioEngineContext } from '@/services/context';
+
+import type { AppStores } from './appStores';
+import { AutosaveContext } from './autosaveStore';
+import { LabContext } from './lab';
+import { LibraryContext } from './libraryStore';
+import { PlaybackContext } from './playback/playbackStore';
+import { SettingsContext } from './settingsStore';
+
+interface AppStoresProviderProps {
+  stores: AppStores;
+  children: ReactNode;
+}
+
+export function AppStoresProvider({ stores, children }: AppStoresProviderProps) {
+  return (
+    <AudioEngineContext value={stores.engine}>
+      <AutosaveContext value={stores.autosave}>
+        <SettingsContext value={stores.settings}>
+          <LibraryContext value={stores.library}>
+            <PlaybackContext value={stores.playback}>
+              <LabContext value={stores.lab}>
+                <AnimationClockProvider feed={stores.playback.getState().clock}>
+                  {children}
+                </AnimationClockProvider>
+              </LabContext>
+            </PlaybackContext>
+          </LibraryContext>
+        </SettingsContext>
+      </AutosaveContext>
+    </AudioEngineContext>
+  );
+}

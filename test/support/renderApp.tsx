@@ -1,0 +1,22 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+
+import { createFakeEngineModule } from '../fakes/fakeEngineModule';
+import { createSqlDatabaseService } from '../fakes/sqlDatabase';
+
+export async function createTestServices(overrides = {}) {
+  return {
+    engineModule: createFakeEngineModule(),
+    database: await createSqlDatabaseService(),
+    ...overrides,
+  };
+}
+
+/** Renders the whole app on fakes, and waits until it has started. */
+export async function renderApp(overrides = {}) {
+  const services = await createTestServices(overrides);
+  render(<App services={services} />);
+  await screen.findByRole('tab', { name: 'Lab' });
+  return services;
+}
