@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 import { createDatabaseService } from '@/services/database';
-import type { AppServices } from '@/services/types';
 
 import { acquireDatabaseLock } from './database/databaseLock';
 import { addFaultInjection } from './database/faultInjection';
 import { createBrowserEngineModule } from './engine/browserEngineModule';
+import { createBrowserFileService } from './files/browserFileService';
 import { showStartupMessage } from './page/startupMessage';
 
 /** Renders the app with stand-ins for the services that only a phone has. */
@@ -16,8 +16,9 @@ export async function startPreview(): Promise<void> {
   );
   const { engineModule, outputControls } = await createBrowserEngineModule();
   const { database, databaseControls } = addFaultInjection(createDatabaseService());
-  window.previewControls = { ...outputControls, ...databaseControls };
+  const { files, fileControls } = createBrowserFileService();
+  window.previewControls = { ...outputControls, ...databaseControls, ...fileControls };
 
-  const services: AppServices = { engineModule, database };
+  const services = { engineModule, database, files };
   registerRootComponent(() => <App services={services} />);
 }

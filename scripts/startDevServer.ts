@@ -10,7 +10,8 @@ import { findFreePort } from './preview/findFreePort';
 
 const DEFAULT_PORT = 8081;
 const PUBLIC_DIRECTORY = 'build/dev-server';
-const BUNDLE_URL = '/dev/index.bundle?platform=web&dev=true&transform.reactCompiler=true';
+// SQLite's worker needs `lazy`, which turns on bundle splitting.
+const BUNDLE_URL = '/dev/index.bundle?platform=web&dev=true&lazy=true&transform.reactCompiler=true';
 
 async function startDevServer(args: string[]): Promise<void> {
   const { values } = parseArgs({

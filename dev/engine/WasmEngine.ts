@@ -1,7 +1,6 @@
 import { type Pointer, WasmInstance } from './WasmInstance';
 
-/** PULSE_CLOCK_* indices of pulse_engine.h. */
-export const CLOCK_SECONDS_UNTIL_AUDIBLE_INDEX = 3;
+/** PULSE_CLOCK_VALUE_COUNT of pulse_engine.h. */
 const CLOCK_VALUE_COUNT = 30;
 
 interface EngineExports {

@@ -1,9 +1,11 @@
+import { CLOCK_INDEX } from '@/audio/clock';
+
 import type { OutputInterruption, PulseEngineModule } from '../../modules/pulse-engine/src/types';
 import { createExportClient } from './exportClient';
 import { ENGINE_PROCESSOR_NAME, type EngineCommand, type EngineProcessorOptions } from './messages';
 import { invokeMethod } from './methodCall';
 import { SimulatedOutput } from './SimulatedOutput';
-import { CLOCK_SECONDS_UNTIL_AUDIBLE_INDEX, WasmEngine } from './WasmEngine';
+import { WasmEngine } from './WasmEngine';
 import { CONTEXT_SAMPLE_RATE, fetchEngineWasm, getAudibleTimeSeconds } from './webAudio';
 
 const MAX_ADDED_LATENCY_SECONDS = 1;
@@ -55,7 +57,7 @@ export async function createBrowserEngineModule(): Promise<{
   function readClock(): number[] {
     const audibleTimeSeconds = getAudibleTimeSeconds(context) - delayNode.delayTime.value;
     return latestClock.map((value, index) =>
-      index === CLOCK_SECONDS_UNTIL_AUDIBLE_INDEX ? value - audibleTimeSeconds : value,
+      index === CLOCK_INDEX.SECONDS_UNTIL_AUDIBLE ? value - audibleTimeSeconds : value,
     );
   }
 

@@ -9,6 +9,8 @@ import { WasmExporter } from './WasmExporter';
 const BLOCK_FRAME_COUNT = 128;
 
 export interface StereoAudio {
+  /** The mean of the two channels. */
+  samples: Float32Array;
   left: Float32Array;
   right: Float32Array;
   sampleRate: number;
@@ -57,7 +59,8 @@ export async function createNodeEngineModule({
       engine.process(left.subarray(start, end), right.subarray(start, end), timeSeconds);
     }
     elapsedFrameCount += frameCount;
-    return { left, right, sampleRate };
+    const samples = left.map((sample, index) => (sample + (right[index] as number)) / 2);
+    return { samples, left, right, sampleRate };
   }
 
   return {
