@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import { requirePulseEngineModule } from './modules/pulse-engine';
 import { App } from './src/App';
 import { createDatabaseService } from './src/services/database';
+import { createFileService } from './src/services/files';
 import type { AppServices } from './src/services/types';
 
 void preventAutoHideAsync();
@@ -13,6 +14,7 @@ const engineModule = requirePulseEngineModule();
 const services: AppServices = {
   engineModule,
   database: createDatabaseService(engineModule.getDatabaseDirectory()),
+  files: createFileService(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

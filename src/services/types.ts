@@ -1,6 +1,7 @@
 import type { SqlConnection } from '@/db/types';
 
 import type { PulseEngineModule } from '../../modules/pulse-engine/src/types';
+import type { FileService } from './fileTypes';
 
 export interface DatabaseService {
   connect(): Promise<SqlConnection>;
@@ -12,4 +13,5 @@ export interface DatabaseService {
 export interface AppServices {
   engineModule: PulseEngineModule;
   database: DatabaseService;
+  files: FileService;
 }

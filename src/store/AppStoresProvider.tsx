@@ -6,6 +6,7 @@ import { AudioEngineContext } from '@/services/context';
 import type { AppStores } from './appStores';
 import { AutosaveContext } from './autosaveStore';
 import { LabContext } from './lab';
+import { LearnContext } from './learn/learnStore';
 import { LibraryContext } from './libraryStore';
 import { PlaybackContext } from './playback/playbackStore';
 import { SettingsContext } from './settingsStore';
@@ -23,9 +24,11 @@ export function AppStoresProvider({ stores, children }: AppStoresProviderProps) 
           <LibraryContext value={stores.library}>
             <PlaybackContext value={stores.playback}>
               <LabContext value={stores.lab}>
-                <AnimationClockProvider feed={stores.playback.getState().clock}>
-                  {children}
-                </AnimationClockProvider>
+                <LearnContext value={stores.learn}>
+                  <AnimationClockProvider feed={stores.playback.getState().clock}>
+                    {children}
+                  </AnimationClockProvider>
+                </LearnContext>
               </LabContext>
             </PlaybackContext>
           </LibraryContext>

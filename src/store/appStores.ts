@@ -2,10 +2,13 @@ import type { AudioEngine } from '@/audio/types';
 import type { Database } from '@/db/types';
 
 import { type CoreStores, loadCoreStores } from './coreStores';
+import { type LearnStore, loadLearnStore } from './learn/learnStore';
 
-export type AppStores = CoreStores;
+export interface AppStores extends CoreStores {
+  learn: LearnStore;
+}
 
 export async function loadAppStores(database: Database, engine: AudioEngine): Promise<AppStores> {
   const core = await loadCoreStores(database, engine);
-  return core;
+  return { ...core, learn: await loadLearnStore(core) };
 }

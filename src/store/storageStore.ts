@@ -69,6 +69,7 @@ export function createStorageStore(services: AppServices): StoreApi<StorageState
       try {
         if (status.kind === 'ready') await closeStores(status.stores);
         await services.database.deleteFile();
+        await services.files.deleteExports();
       } catch {
         set({ status: { kind: 'failed', failure: 'notDeleted' } });
         return;

@@ -3,12 +3,14 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 
 import { createFakeEngineModule } from '../fakes/fakeEngineModule';
+import { FakeFileService } from '../fakes/FakeFileService';
 import { createSqlDatabaseService } from '../fakes/sqlDatabase';
 
 export async function createTestServices(overrides = {}) {
   return {
     engineModule: createFakeEngineModule(),
     database: await createSqlDatabaseService(),
+    files: new FakeFileService(),
     ...overrides,
   };
 }

@@ -1,26 +1,12 @@
-import { roundToStep } from '../common/math';
-import { getChordLevelDb } from '../music/chords';
-import type { Patch, ReverbType } from './types';
+import { createPatch } from './patches';
+import { expandRecipe, type PatchRecipe } from './recipes';
+import type { Patch } from './types';
 
-interface PresetRecipe {
-  name: string;
-  rateHz: number;
-  /** Holds `rateHz` until `startSeconds`, then glides. */
-  glide?: { startSeconds: number; endSeconds: number; toHz: number };
-  numerators: number[];
-  denominator: number;
-  reverbType: ReverbType;
-  reverbMix: number;
-}
-
-const STEREO_WIDTH = 0.7;
-
-const RECIPES: PresetRecipe[] = [
+const RECIPES: (PatchRecipe & { name: string })[] = [
   {
     name: 'Three against two',
     rateHz: 2,
     numerators: [2, 3],
-    denominator: 2,
     reverbType: 'room',
     reverbMix: 0.15,
   },
@@ -29,7 +15,6 @@ const RECIPES: PresetRecipe[] = [
     rateHz: 1.71875,
     glide: { startSeconds: 2, endSeconds: 12, toHz: 220 },
     numerators: [2, 3],
-    denominator: 2,
     reverbType: 'hall',
     reverbMix: 0.2,
   },
@@ -38,7 +23,6 @@ const RECIPES: PresetRecipe[] = [
     rateHz: 2,
     glide: { startSeconds: 3, endSeconds: 15, toHz: 196 },
     numerators: [4, 5, 6],
-    denominator: 4,
     reverbType: 'hall',
     reverbMix: 0.25,
   },
@@ -47,7 +31,6 @@ const RECIPES: PresetRecipe[] = [
     rateHz: 220,
     glide: { startSeconds: 2, endSeconds: 16, toHz: 2.5 },
     numerators: [10, 12, 15],
-    denominator: 10,
     reverbType: 'hall',
     reverbMix: 0.3,
   },
@@ -55,7 +38,6 @@ const RECIPES: PresetRecipe[] = [
     name: 'Seven over five',
     rateHz: 2.5,
     numerators: [5, 7],
-    denominator: 5,
     reverbType: 'room',
     reverbMix: 0.2,
   },
@@ -63,7 +45,6 @@ const RECIPES: PresetRecipe[] = [
     name: 'Clockwork',
     rateHz: 1.5,
     numerators: [3, 4, 5, 7],
-    denominator: 3,
     reverbType: 'room',
     reverbMix: 0.25,
   },
@@ -71,7 +52,6 @@ const RECIPES: PresetRecipe[] = [
     name: 'Rhythmicon',
     rateHz: 0.5,
     numerators: [1, 2, 3, 4, 5, 6, 7, 8],
-    denominator: 1,
     reverbType: 'room',
     reverbMix: 0.2,
   },
@@ -87,7 +67,6 @@ const RECIPES: PresetRecipe[] = [
     name: 'Rain on glass',
     rateHz: 1,
     numerators: [5, 7, 11, 13, 17],
-    denominator: 5,
     reverbType: 'shimmer',
     reverbMix: 0.45,
   },
@@ -95,7 +74,6 @@ const RECIPES: PresetRecipe[] = [
     name: 'Low drone',
     rateHz: 55,
     numerators: [2, 3, 4],
-    denominator: 2,
     reverbType: 'hall',
     reverbMix: 0.3,
   },
@@ -103,7 +81,6 @@ const RECIPES: PresetRecipe[] = [
     name: 'Barbershop seventh',
     rateHz: 196,
     numerators: [4, 5, 6, 7],
-    denominator: 4,
     reverbType: 'hall',
     reverbMix: 0.25,
   },
@@ -111,53 +88,18 @@ const RECIPES: PresetRecipe[] = [
     name: 'Slow beating',
     rateHz: 126,
     numerators: [63, 64],
-    denominator: 63,
-    reverbType: 'off',
-    reverbMix: 0.3,
+    isCentered: true,
   },
   {
     name: 'Overtone halo',
     rateHz: 110,
     numerators: [2, 3, 5, 7, 9, 11],
-    denominator: 2,
     reverbType: 'shimmer',
     reverbMix: 0.5,
   },
 ];
 
-/** Spreads the voices evenly from left to right. */
-function getPan(voiceIndex: number, voiceCount: number): number {
-  const position = (2 * voiceIndex) / (voiceCount - 1) - 1;
-  const width = voiceCount === 2 ? STEREO_WIDTH / 2 : STEREO_WIDTH;
-  return roundToStep(position * width, 0.05);
-}
-
-function createPreset(recipe: PresetRecipe, presetIndex: number): Patch {
-  const { name, rateHz, glide, numerators, denominator, reverbType, reverbMix } = recipe;
-  return {
-    id: `factory-${presetIndex}`,
-    name,
-    baseRateHz: rateHz,
-    ...(glide && {
-      rateCurve: [
-        { timeSeconds: glide.startSeconds, rateHz },
-        { timeSeconds: glide.endSeconds, rateHz: glide.toHz },
-      ],
-    }),
-    voices: numerators.map((numerator, index) => ({
-      id: `voice-${index}`,
-      numerator,
-      denominator,
-      levelDb: getChordLevelDb(numerators.length),
-      pan: getPan(index, numerators.length),
-      muted: false,
-    })),
-    reverbType,
-    reverbMix,
-    voicing: 'close',
-    createdAt: 0,
-  };
-}
-
 /** Read-only. Load one through `createPatch`, which gives the copy its own ids. */
-export const FACTORY_PRESETS: readonly Patch[] = RECIPES.map(createPreset);
+export const FACTORY_PRESETS: readonly Patch[] = RECIPES.map((recipe) =>
+  createPatch(expandRecipe(recipe.name, recipe)),
+);
