@@ -1,0 +1,57 @@
+import { DEFAULT_LEVEL_DB, MAX_TRACK_COUNT } from '@/constants/limits';
+
+import { createId } from '../common/id';
+import { fail, type Result, succeed } from '../common/result';
+import { LIMIT_MESSAGES } from './projectLimits';
+import { createProject, getNumberedName } from './projects';
+import type { Project, Track } from './types';
+
+const STARTER_TRACK_NAMES = ['Track 1', 'Track 2', 'Track 3'];
+
+export function createTrack(name: string): Track {
+  const volumeDb = DEFAULT_LEVEL_DB;
+  return { id: createId(), name, volumeDb, pan: 0, mute: false, solo: false, clips: [] };
+}
+
+/** What "New project" creates: a few empty tracks to layer clips on. */
+export function createStarterProject(name: string): Project {
+  return { ...createProject(name), tracks: STARTER_TRACK_NAMES.map(createTrack) };
+}
+
+export function addTrack(project: Project): Result<Project> {
+  if (project.tracks.length >= MAX_TRACK_COUNT) return fail(LIMIT_MESSAGES.trackCount);
+  const track = createTrack(getNumberedName('Track', project.tracks));
+  return succeed({ ...project, tracks: [...project.tracks, track] });
+}
+
+/** Whether `changes` would alter `item`. An edit that alters nothing is no undo step. */
+export function hasChanges<T extends object>(item: T, changes: Partial<T>): boolean {
+  return (Object.keys(changes) as (keyof T)[]).some((key) => item[key] !== changes[key]);
+}
+
+export function updateTrack(
+  project: Project,
+  trackId: string,
+  changes: Partial<Omit<Track, 'id'>>,
+): Project {
+  const target = project.tracks.find((track) => track.id === trackId);
+  if (!target || !hasChanges(target, changes)) return project;
+  const tracks = project.tracks.map((track) =>
+    track === target ? { ...track, ...changes } : track,
+  );
+  return { ...project, tracks };
+}
+
+export function moveTrack(project: Project, trackId: string, toIndex: number): Project {
+  const target = project.tracks.find((track) => track.id === trackId);
+  const displaced = project.tracks[toIndex];
+  if (!target || !displaced || target === displaced) return project;
+  const tracks = project.tracks.filter((track) => track !== target);
+  tracks.splice(toIndex, 0, target);
+  return { ...project, tracks };
+}
+
+export function removeTrack(project: Project, trackId: string): Project {
+  const tracks = project.tracks.filter((track) => track.id !== trackId);
+  return tracks.length === project.tracks.length ? project : { ...project, tracks };
+}

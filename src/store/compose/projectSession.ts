@@ -1,0 +1,140 @@
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { clamp } from '@/domain/common/math';
+import { convertBeatsToSeconds, convertSecondsToBeats } from '@/domain/project/time';
+import type { BeatRange, Project } from '@/domain/project/types';
+
+import type { CoreStores } from '../coreStores';
+import { createHistoryStore, type HistoryStore } from '../historyStore';
+import type { PlaybackSource } from '../playback/types';
+
+/** What the user has picked in an open project. It is neither saved nor undone. */
+export interface SelectionState {
+  /** A clip or a rate point. It may name one that an undo has removed. */
+  selectedId: string | null;
+  /** Receives the next inserted clip; the first track stands in when this names none. */
+  activeTrackId: string | null;
+  /** Kept while looping is off, so that the loop button brings it back. */
+  range: BeatRange | null;
+  isLooping: boolean;
+  isClipPickerOpen: boolean;
+}
+
+/** An open project: its undo history, selection and playback. */
+export interface ProjectSession {
+  projectId: string;
+  sourceId: string;
+  history: HistoryStore<Project>;
+  selection: StoreApi<SelectionState>;
+  getProject(): Project;
+  getSource(): PlaybackSource;
+  getPlayheadBeat(): number;
+  seek(beat: number): void;
+  /** Saved with the project, but not an undo step. */
+  setFollowPlayhead(followPlayhead: boolean): void;
+  dispose(): void;
+}
+
+/** The selected range within the project's length, while it loops. */
+export function getLoop(
+  range: BeatRange | null,
+  isLooping: boolean,
+  lengthBeats: number,
+): BeatRange | null {
+  if (!range || !isLooping || range.startBeat >= lengthBeats) return null;
+  return range.endBeat <= lengthBeats ? range : { ...range, endBeat: lengthBeats };
+}
+
+export function createProjectSession(
+  project: Project,
+  { engine, playback }: Pick<CoreStores, 'engine' | 'playback'>,
+): ProjectSession {
+  const sourceId = `project:${project.id}`;
+  const history = createHistoryStore(project);
+  const selection = createStore<SelectionState>(() => ({
+    selectedId: null,
+    activeTrackId: null,
+    range: null,
+    isLooping: false,
+    isClipPickerOpen: false,
+  }));
+  const getProject = () => history.getState().present;
+  const isPlaying = () => playback.getState().playingSource?.id === sourceId;
+
+  function getSource(): PlaybackSource {
+    const present = getProject();
+    const { range, isLooping } = selection.getState();
+    const loop = getLoop(range, isLooping, present.lengthBeats);
+    const content = { kind: 'arrangement' as const, project: present, loop };
+    return { id: sourceId, title: present.name, subtitle: 'Compose', content };
+  }
+
+  function getPlayheadBeat(tempoBpm = getProject().tempoBpm): number {
+    const playingSeconds = isPlaying() ? engine.readClock()?.positionSeconds : undefined;
+    const seconds = playingSeconds ?? playback.getState().resumePositions[sourceId] ?? 0;
+    return convertSecondsToBeats(seconds, tempoBpm);
+  }
+
+  function seek(beat: number) {
+    const { lengthBeats, tempoBpm } = getProject();
+    const seconds = convertBeatsToSeconds(clamp(beat, { min: 0, max: lengthBeats }), tempoBpm);
+    playback.getState().seek(sourceId, seconds);
+  }
+
+  history.subscribe(({ present }, { present: previous }) => {
+    if (present === previous) return;
+    // The engine counts seconds, but the playhead stays on its beat when the tempo changes.
+    const beat = present.tempoBpm === previous.tempoBpm ? null : getPlayheadBeat(previous.tempoBpm);
+    playback.getState().update(getSource());
+    if (beat !== null) seek(beat);
+  });
+
+  selection.subscribe(({ range, isLooping }, previous) => {
+    if (range === previous.range && isLooping === previous.isLooping) return;
+    const beat = getPlayheadBeat();
+    playback.getState().update(getSource());
+    const loop = getLoop(range, isLooping, getProject().lengthBeats);
+    if (loop && (beat < loop.startBeat || beat >= loop.endBeat)) seek(loop.startBeat);
+  });
+
+  return {
+    projectId: project.id,
+    sourceId,
+    history,
+    selection,
+    getProject,
+    getSource,
+    getPlayheadBeat: () => getPlayheadBeat(),
+    seek,
+    setFollowPlayhead(followPlayhead) {
+      const applyValue = (version: Project) => ({ ...version, followPlayhead });
+      history.setState(({ past, present, future }) => ({
+        past: past.map(applyValue),
+        present: applyValue(present),
+        future: future.map(applyValue),
+      }));
+    },
+    dispose: () => playback.getState().release(sourceId),
+  };
+}
+
+export function useProject<Selected>(
+  session: ProjectSession,
+  selector: (project: Project) => Selected,
+): Selected {
+  return useStore(session.history, (state) => selector(state.present));
+}
+
+export function useSelection<Selected>(
+  session: ProjectSession,
+  selector: (state: SelectionState) => Selected,
+): Selected {
+  return useStore(session.selection, selector);
+}
+
+export function useLoop(session: ProjectSession): BeatRange | null {
+  const range = useSelection(session, (state) => state.range);
+  const isLooping = useSelection(session, (state) => state.isLooping);
+  const lengthBeats = useProject(session, (project) => project.lengthBeats);
+  return getLoop(range, isLooping, lengthBeats);
+}
