@@ -1,8 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use } from 'react';
+import { type ComponentRef, use, useEffect, useRef } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { FONT_FAMILY, RADIUS, SPACING } from '@/constants/tokens';
+import { SheetSettledContext } from '@/modals/Sheet';
 import { FontScalingContext, MAX_FONT_SCALE } from '@/theme/fontScale';
 import { ColorSchemeContext, createThemedStyles, useColors } from '@/theme/theme';
 
@@ -10,12 +11,21 @@ interface AppTextInputProps extends Omit<TextInputProps, 'style'> {
   isInvalid: boolean;
 }
 
-/** A text field for use inside a sheet, which keeps it above the keyboard. */
+/** The text field of a sheet, which keeps it above the keyboard. It takes the focus by itself. */
 export function AppTextInput({ isInvalid, ...inputProps }: AppTextInputProps) {
   const colors = useColors();
   const styles = useStyles();
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  const isSheetSettled = use(SheetSettledContext);
+
+  // A keyboard that opens while the sheet still slides would leave the sheet at the wrong height.
+  useEffect(() => {
+    if (isSheetSettled) inputRef.current?.focus();
+  }, [isSheetSettled]);
+
   return (
     <BottomSheetTextInput
+      ref={inputRef}
       allowFontScaling={use(FontScalingContext)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={use(ColorSchemeContext)}
@@ -34,6 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.accentText,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     backgroundColor: colors.surfaceInset,
     color: colors.textPrimary,

@@ -71,7 +71,6 @@ function PromptForm({ options, close, onEdit }: PromptFormProps) {
           keyboardType={keyboardType}
           autoCapitalize={keyboardType ? 'none' : 'sentences'}
           autoCorrect={false}
-          autoFocus
           selectTextOnFocus
           disableFullscreenUI
           returnKeyType="done"

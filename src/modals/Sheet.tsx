@@ -6,7 +6,7 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,8 +20,11 @@ import { useDialogStore } from './dialogStore';
 
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['92%'];
-const ANIMATION_DURATION_MS = 220;
-const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+const SHEET_ANIMATION_MS = 220;
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+
+/** True once the surrounding sheet has slid into place. */
+export const SheetSettledContext = createContext(false);
 
 interface SheetProps {
   isOpen: boolean;
@@ -50,7 +53,7 @@ export function Sheet(props: SheetProps) {
   useEffect(() => {
     if (isOpen) return;
     const unmount = () => setPresentation((last) => ({ ...last, isMounted: false }));
-    const timer = setTimeout(unmount, ANIMATION_DURATION_MS);
+    const timer = setTimeout(unmount, SHEET_ANIMATION_MS);
     return () => clearTimeout(timer);
   }, [isOpen]);
 
@@ -91,6 +94,7 @@ function SheetPanel(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [{ width }, onLayout] = useContainerSize();
+  const [isSettled, setIsSettled] = useState(false);
   useOpenSheet(isOpen, onClose);
 
   useEffect(() => {
@@ -137,6 +141,7 @@ function SheetPanel(props: SheetProps) {
           backgroundComponent={null}
           handleComponent={SheetHandle}
           style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
+          onChange={() => setIsSettled(true)}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="always">
@@ -157,7 +162,7 @@ function SheetPanel(props: SheetProps) {
                   </>
                 }
               />
-              {children}
+              <SheetSettledContext value={isSettled}>{children}</SheetSettledContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

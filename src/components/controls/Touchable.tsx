@@ -1,6 +1,6 @@
 import { createAnimatedPressable } from 'pressto';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DISABLED_OPACITY } from '@/constants/tokens';
 
@@ -22,7 +22,7 @@ export interface TouchableProps {
   label: string;
   hint?: string;
   role?: 'button' | 'radio' | 'switch' | 'checkbox' | 'tab';
-  /** The state of a radio, switch, checkbox or tab. */
+  /** Checked for a radio, switch or checkbox; selected for a tab or button. */
   isActive?: boolean;
   isDisabled?: boolean;
   onPress(): void;
@@ -32,31 +32,42 @@ export interface TouchableProps {
 }
 
 /** The base of everything that is tapped: press feedback and accessibility state. */
-export function Touchable({
-  label,
-  hint,
-  role = 'button',
-  isActive,
-  isDisabled = false,
-  onPress,
-  ...viewProps
-}: TouchableProps) {
-  const checked = role === 'tab' ? undefined : isActive;
-  const selected = role === 'tab' ? isActive : undefined;
+export function Touchable(props: TouchableProps) {
+  const { label, hint, role = 'button', isActive, isDisabled = false, onPress, style } = props;
+  const restingOpacity = isDisabled ? DISABLED_OPACITY : 1;
+  const sharedProps = {
+    accessibilityRole: role,
+    accessibilityLabel: label,
+    accessibilityHint: hint,
+    'aria-disabled': isDisabled,
+    disabled: isDisabled,
+    onPress: () => onPress(),
+    testID: props.testID,
+    children: props.children,
+  };
+
+  if (role === 'button') {
+    return (
+      <AnimatedPressable
+        {...sharedProps}
+        accessibilityState={{ selected: isActive, disabled: isDisabled }}
+        metadata={{ restingOpacity }}
+        rippleRadius={0}
+        style={style}
+      />
+    );
+  }
+
+  // pressto is built on a native button, so the other roles use React Native's Pressable.
   return (
-    <AnimatedPressable
-      accessibilityRole={role}
-      accessibilityLabel={label}
-      accessibilityHint={hint}
-      accessibilityState={{ checked, selected, disabled: isDisabled }}
-      aria-checked={checked}
-      aria-selected={selected}
-      aria-disabled={isDisabled}
-      disabled={isDisabled}
-      metadata={{ restingOpacity: isDisabled ? DISABLED_OPACITY : 1 }}
-      rippleRadius={0}
-      onPress={() => onPress()}
-      {...viewProps}
+    <Pressable
+      {...sharedProps}
+      aria-checked={role === 'tab' ? undefined : isActive}
+      aria-selected={role === 'tab' ? isActive : undefined}
+      style={({ pressed }) => [
+        style,
+        { opacity: restingOpacity - (pressed ? PRESSED_OPACITY_DROP : 0) },
+      ]}
     />
   );
 }
