@@ -22,8 +22,7 @@ class BrowserFileService extends MemoryFileService {
   async pickTextFile(maxByteCount: number): Promise<PickedFile | null> {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     if (!file) return null;
-    const text = file.size > maxByteCount ? null : await file.text();
-    return { name: file.name, byteCount: file.size, text };
+    return { text: file.size > maxByteCount ? null : await file.text() };
   }
 }
 

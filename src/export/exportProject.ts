@@ -19,7 +19,7 @@ export type ExportOutcome =
   | { status: 'cancelled' }
   | { status: 'failed'; problem: ExportProblem; cause?: unknown };
 
-const WRITE_PROBLEM: ExportProblem = {
+export const WRITE_PROBLEM: ExportProblem = {
   title: 'Export failed',
   message: 'The file couldn’t be written, and no part of it was kept.',
 };

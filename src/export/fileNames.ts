@@ -1,3 +1,5 @@
+import { type ExportRequest, FILE_TYPES } from './types';
+
 /** Control and bidirectional characters, lone surrogates, and what a path or URI reserves. */
 const UNSAFE_CHARACTERS =
   /[\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069\ud800-\udfff<>:"/\\|?*^`]+/gu;
@@ -29,6 +31,10 @@ export function createFileName(projectName: string, extension: string): string {
     .replace(/^[. -]+|[. ]+$/g, '')
     .replace(DEVICE_NAME, '$1_');
   return `${stem || DEFAULT_STEM}${extension}`;
+}
+
+export function getExportFileName({ project, format }: ExportRequest): string {
+  return createFileName(project.name, FILE_TYPES[format].extension);
 }
 
 /** Returns `name`, or the first of "name 2.wav", "name 3.wav", … that is not taken. */

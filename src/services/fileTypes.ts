@@ -29,8 +29,6 @@ export interface FileType {
 }
 
 export interface PickedFile {
-  name: string;
-  byteCount: number;
   /** Null if the file was too large to read. */
   text: string | null;
 }

@@ -77,8 +77,7 @@ async function pickTextFile(maxByteCount: number): Promise<PickedFile | null> {
   if (!asset) return null;
   const copy = new File(asset.uri);
   try {
-    const text = copy.size > maxByteCount ? null : await copy.text();
-    return { name: asset.name, byteCount: copy.size, text };
+    return { text: copy.size > maxByteCount ? null : await copy.text() };
   } finally {
     deleteIfPresent(copy);
   }

@@ -2,7 +2,7 @@
 
 import { MAX_CURVE_POINTS_PER_PROJECT, MAX_DURATION_SECONDS } from '@/constants/limits';
 import { BEAT_EPSILON } from '@/domain/project/mixing';
-import { convertBeatsToSeconds } from '@/domain/project/time';
+import { isWithinMaxDuration } from '@/domain/project/projectLimits';
 
 import { describeProblem, type FieldPath } from './problems';
 import type { FileClip, ProjectFile } from './schema';
@@ -27,14 +27,8 @@ function findConflict<Item>(
   return null;
 }
 
-function isPastLimit(beat: number, tempoBpm: number): boolean {
-  return convertBeatsToSeconds(beat - TOLERANCE_BEATS, tempoBpm) > MAX_DURATION_SECONDS;
-}
-
 function findRateLaneProblem({ ratePoints, tempoBpm }: ProjectFile): string | null {
-  const lateIndex = ratePoints.findIndex(
-    (point) => convertBeatsToSeconds(point.beat, tempoBpm) > MAX_DURATION_SECONDS,
-  );
+  const lateIndex = ratePoints.findIndex((point) => !isWithinMaxDuration(point.beat, tempoBpm));
   if (lateIndex >= 0) {
     return describeProblem(['ratePoints', lateIndex, 'beat'], `is past ${PAST_LIMIT}`);
   }
@@ -51,7 +45,7 @@ function findRateLaneProblem({ ratePoints, tempoBpm }: ProjectFile): string | nu
 }
 
 function findClipProblem(clip: FileClip, path: FieldPath, tempoBpm: number): string | null {
-  if (isPastLimit(clip.startBeat + clip.lengthBeats, tempoBpm)) {
+  if (!isWithinMaxDuration(clip.startBeat + clip.lengthBeats, tempoBpm)) {
     return describeProblem(path, `ends past ${PAST_LIMIT}`);
   }
   if (clip.fadeInBeats + clip.fadeOutBeats > clip.lengthBeats + TOLERANCE_BEATS) {
@@ -92,7 +86,7 @@ function findTrackProblem(clips: FileClip[], path: FieldPath, tempoBpm: number):
 /** Returns a message about the first broken rule, or null. */
 export function findInconsistency(file: ProjectFile): string | null {
   const { tracks, tempoBpm } = file;
-  if (isPastLimit(file.lengthBeats, tempoBpm)) {
+  if (!isWithinMaxDuration(file.lengthBeats, tempoBpm)) {
     return describeProblem(['lengthBeats'], `is past ${PAST_LIMIT} at ${tempoBpm} bpm`);
   }
   const curvePointCount = tracks

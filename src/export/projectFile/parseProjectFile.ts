@@ -5,7 +5,7 @@ import { createId } from '@/domain/common/id';
 import { fail, type Result, succeed } from '@/domain/common/result';
 import { createPatch } from '@/domain/patch/patches';
 import type { Patch } from '@/domain/patch/types';
-import { getClipEndBeat } from '@/domain/project/mixing';
+import { createProject, getLastClipEndBeat } from '@/domain/project/projects';
 import type { Clip, Project, Track } from '@/domain/project/types';
 
 import { findInconsistency } from './consistency';
@@ -55,22 +55,15 @@ function convertTrack(track: FileTrack): Track {
 }
 
 function convertProject(file: ProjectFile): Project {
-  const tracks = file.tracks.map(convertTrack);
-  const endBeats = tracks.flatMap((track) => track.clips.slice(-1).map(getClipEndBeat));
-  const now = Date.now();
-  return {
-    id: createId(),
-    name: file.name,
+  const project: Project = {
+    ...createProject(file.name),
     tempoBpm: file.tempoBpm,
-    lengthBeats: Math.max(file.lengthBeats, ...endBeats),
-    followPlayhead: true,
-    tracks,
+    tracks: file.tracks.map(convertTrack),
     ratePoints: file.ratePoints
       .map((point) => ({ ...point, id: createId() }))
       .sort((a, b) => a.beat - b.beat),
-    createdAt: now,
-    updatedAt: now,
   };
+  return { ...project, lengthBeats: Math.max(file.lengthBeats, getLastClipEndBeat(project)) };
 }
 
 function parseJson(text: string): Result<unknown> {
