@@ -53,6 +53,7 @@ const ExpandedExampleSchema = v.pipe(ExampleSchema, v.transform(createExample));
 const ModuleSchema = v.strictObject({
   id: TextSchema,
   title: TextSchema,
+  artworkNumerators: v.array(NumeratorSchema),
   introduction: TextSchema,
   examples: v.strictTuple([ExpandedExampleSchema, ExpandedExampleSchema, ExpandedExampleSchema]),
   closing: TextSchema,

@@ -12,6 +12,8 @@ export interface PracticeItem {
 
 export interface SkillDefinition {
   title: string;
+  description: string;
+  artworkNumerators: readonly number[];
   question: string;
   items: readonly PracticeItem[];
 }
@@ -32,6 +34,8 @@ function defineRatio(fastCount: number, slowCount: number, reason: string): Prac
 export const SKILL_DEFINITIONS: Record<Skill, SkillDefinition> = {
   ratio: {
     title: 'Ratios',
+    description: 'Count two pulses against each other',
+    artworkNumerators: [2, 3],
     question: 'Which ratio?',
     items: [
       defineRatio(2, 1, 'Two even sounds go round: LOUD soft.'),
@@ -44,6 +48,8 @@ export const SKILL_DEFINITIONS: Record<Skill, SkillDefinition> = {
   },
   interval: {
     title: 'Intervals',
+    description: 'Name the distance between two notes',
+    artworkNumerators: [4, 5],
     question: 'Which interval?',
     items: [
       defineItem('interval', 'Octave', [1, 2], 'The two notes melt into almost one.'),
@@ -56,6 +62,8 @@ export const SKILL_DEFINITIONS: Record<Skill, SkillDefinition> = {
   },
   chord: {
     title: 'Chords',
+    description: 'Tell major from minor, and more',
+    artworkNumerators: [4, 5, 6],
     question: 'Which chord?',
     items: [
       defineItem('chord', 'Major', [4, 5, 6], 'Three notes, bright and settled.'),

@@ -31,6 +31,8 @@ export interface LearnModule {
   /** From 1. */
   order: number;
   title: string;
+  /** The dots on each ring of the module's thumbnail. */
+  artworkNumerators: readonly number[];
   introduction: string;
   examples: readonly [Example, ...Example[]];
   closing: string;

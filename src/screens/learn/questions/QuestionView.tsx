@@ -1,0 +1,151 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, type ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/controls/Button';
+import { playResultHaptic } from '@/components/haptics';
+import { ScrollColumn } from '@/components/layout/ScrollColumn';
+import { FONT_FAMILY, SPACING } from '@/constants/tokens';
+import { clamp } from '@/domain/common/math';
+import type { Choice, Question } from '@/domain/learn/types';
+import type { Size } from '@/hooks/useContainerSize';
+import { isPlayingPatch, type LearnSound } from '@/store/learn/learnPlayer';
+import type { QuestionSession } from '@/store/learn/questionSession';
+
+import { ButtonFooter } from '../common/ButtonFooter';
+import { useLearnPlayer } from '../common/useLearnPlayer';
+import { ChoiceRow, type ChoiceStatus } from './ChoiceRow';
+import { QuestionPrompt } from './QuestionPrompt';
+
+const RING_SIZE_RANGE = { min: 72, max: 340 };
+/** The question, four choices, the reason and the buttons. */
+const STACKED_CONTENT_HEIGHT = 430;
+/** The question above the rings, in two columns. */
+const PROMPT_TEXT_HEIGHT = 100;
+const PROMPT_WIDTH_FRACTION = 0.42;
+const MIN_TWO_COLUMN_WIDTH = 480;
+
+interface QuestionViewProps {
+  session: QuestionSession;
+  question: Question;
+  /** These two name the sound on the transport, without revealing it. */
+  title: string;
+  subtitle: string;
+  nextTitle: string;
+  containerSize: Size;
+}
+
+function getChoiceStatus(
+  index: number,
+  answerIndex: number,
+  chosenIndex: number | null,
+): ChoiceStatus {
+  if (chosenIndex === null) return 'open';
+  if (index === answerIndex) return 'correct';
+  return index === chosenIndex ? 'wrong' : 'other';
+}
+
+const getVerdict = (isCorrect: boolean) => (isCorrect ? 'That’s right.' : 'Not quite.');
+
+/** One question, which starts to play as it appears. */
+export function QuestionView(props: QuestionViewProps) {
+  const { session, question, title, subtitle, nextTitle } = props;
+  const { width, height } = props.containerSize;
+  const questionSound: LearnSound = { title, subtitle, patch: question.patch };
+  const player = useLearnPlayer(questionSound);
+  const { chosenIndex, chooseAnswer, showNextQuestion } = useStore(session);
+  const playingChoice = useStore(player, (state) =>
+    question.choices.find(({ patch }) => isPlayingPatch(state, patch)),
+  );
+  const scrollRef = useRef<ScrollView>(null);
+
+  const isAnswered = chosenIndex !== null;
+  const isCorrect = chosenIndex === question.answerIndex;
+  const wrongChoice = isAnswered && !isCorrect ? question.choices[chosenIndex] : undefined;
+  const getChoiceSound = ({ label, patch }: Choice) => ({ title: label, subtitle, patch });
+
+  useEffect(() => {
+    player.getState().play(player.getState().sound);
+    AccessibilityInfo.announceForAccessibility(`${title}. ${question.question}`);
+  }, [player, title, question]);
+
+  useEffect(() => {
+    if (!isAnswered) return;
+    playResultHaptic(isCorrect);
+    AccessibilityInfo.announceForAccessibility(`${getVerdict(isCorrect)} ${question.reason}`);
+  }, [isAnswered, isCorrect, question]);
+
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH && width > height;
+  const promptWidth = width * PROMPT_WIDTH_FRACTION;
+  const availableSize = hasTwoColumns
+    ? Math.min(promptWidth - 2 * SPACING.screen, height - PROMPT_TEXT_HEIGHT)
+    : height - STACKED_CONTENT_HEIGHT;
+  const prompt = (
+    <QuestionPrompt
+      text={question.question}
+      player={player}
+      ringSize={Math.round(clamp(availableSize, RING_SIZE_RANGE))}
+      isAnswered={isAnswered}
+    />
+  );
+
+  return (
+    <View style={[styles.fill, hasTwoColumns && styles.columns]}>
+      {hasTwoColumns && <View style={[styles.promptColumn, { width: promptWidth }]}>{prompt}</View>}
+      <View style={styles.fill}>
+        <ScrollColumn ref={scrollRef} contentStyle={styles.content}>
+          {!hasTwoColumns && prompt}
+          {question.choices.map((choice, index) => (
+            <ChoiceRow
+              key={choice.label}
+              label={choice.label}
+              status={getChoiceStatus(index, question.answerIndex, chosenIndex)}
+              isPlaying={isAnswered && choice === playingChoice}
+              onPress={() =>
+                isAnswered ? player.getState().toggle(getChoiceSound(choice)) : chooseAnswer(index)
+              }
+            />
+          ))}
+          <View style={styles.feedback}>
+            {isAnswered && (
+              <AppText onLayout={() => scrollRef.current?.scrollToEnd()}>
+                <AppText color={isCorrect ? 'success' : 'error'} style={styles.verdict}>
+                  {getVerdict(isCorrect)}
+                </AppText>{' '}
+                {question.reason}
+              </AppText>
+            )}
+          </View>
+        </ScrollColumn>
+        {/* The buttons never move, so a repeated tap on Next cannot answer the next question. */}
+        <ButtonFooter>
+          {wrongChoice && wrongChoice !== playingChoice ? (
+            <Button
+              title="Hear my answer"
+              variant="secondary"
+              onPress={() => player.getState().play(getChoiceSound(wrongChoice))}
+            />
+          ) : (
+            <Button
+              title="Replay"
+              variant="secondary"
+              onPress={() => player.getState().play(questionSound)}
+            />
+          )}
+          <Button title={nextTitle} isDisabled={!isAnswered} onPress={showNextQuestion} />
+        </ButtonFooter>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  promptColumn: { justifyContent: 'center', paddingLeft: SPACING.screen },
+  content: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.gap, paddingBottom: 0 },
+  // Two lines are reserved, so that the choices stay where they are when the reason appears.
+  feedback: { minHeight: 44, paddingHorizontal: SPACING.xs },
+  verdict: { fontFamily: FONT_FAMILY.medium },
+});
