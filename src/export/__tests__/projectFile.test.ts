@@ -59,7 +59,7 @@ describe('round trip', () => {
   test.each(['Étude № 1', '韻律 🎶', 'a "b" \\ c', 'lost \uFFFD'])(
     'the name %s survives',
     (name) => {
-      const project = createProject([], { name });
+      const project = { ...createProject([]), name };
       expect(importText(serializeProjectFile(project)).name).toBe(name);
     },
   );
