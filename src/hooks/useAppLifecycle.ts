@@ -7,14 +7,17 @@ import { usePlayback } from '@/store/playback/playbackStore';
 
 const KEEP_AWAKE_TAG = 'playback';
 
-/** Saves as the app leaves the foreground, since the system may end it without notice. */
+/** Saves as the app leaves the foreground or is unmounted, since the system may then end it. */
 export function useSaveOnBackground(): void {
   const flush = useAutosave((state) => state.flush);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') void flush();
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      void flush();
+    };
   }, [flush]);
 }
 

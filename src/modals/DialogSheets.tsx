@@ -26,7 +26,7 @@ export function ConfirmSheet({ options, isOpen, close }: DialogSheetProps<Confir
         <Button title="Cancel" variant="secondary" onPress={() => close()} />
         <Button
           title={options.confirmTitle}
-          variant="destructive"
+          variant={options.confirmVariant ?? 'destructive'}
           onPress={() => close(options.onConfirm)}
         />
       </ButtonRow>

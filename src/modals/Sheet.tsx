@@ -50,12 +50,13 @@ export function Sheet(props: SheetProps) {
     setPresentation({ isOpen, count: presentation.count + Number(isOpen), isMounted: true });
   }
 
+  const isClosing = presentation.isMounted && !isOpen;
   useEffect(() => {
-    if (isOpen) return;
+    if (!isClosing) return;
     const unmount = () => setPresentation((last) => ({ ...last, isMounted: false }));
     const timer = setTimeout(unmount, SHEET_ANIMATION_MS);
     return () => clearTimeout(timer);
-  }, [isOpen]);
+  }, [isClosing]);
 
   if (!presentation.isMounted) return null;
   return (

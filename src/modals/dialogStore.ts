@@ -9,6 +9,8 @@ export interface ConfirmOptions {
   title: string;
   message: string;
   confirmTitle: string;
+  /** Destructive unless given. */
+  confirmVariant?: 'destructive' | 'primary';
   onConfirm(): void;
 }
 
@@ -50,7 +52,7 @@ export type Dialog =
   | ({ kind: 'menu' } & MenuOptions);
 
 export interface Dialogs {
-  /** Asks before a destructive action. */
+  /** Asks before an action. */
   confirm(options: ConfirmOptions): void;
   prompt<Value>(options: PromptOptions<Value>): void;
   showMenu(options: MenuOptions): void;

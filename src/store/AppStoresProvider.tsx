@@ -5,6 +5,7 @@ import { AudioEngineContext } from '@/services/context';
 
 import type { AppStores } from './appStores';
 import { AutosaveContext } from './autosaveStore';
+import { ComposeContext } from './compose/composeStores';
 import { LabContext } from './lab';
 import { LearnContext } from './learn/learnStore';
 import { LibraryContext } from './libraryStore';
@@ -24,11 +25,13 @@ export function AppStoresProvider({ stores, children }: AppStoresProviderProps) 
           <LibraryContext value={stores.library}>
             <PlaybackContext value={stores.playback}>
               <LabContext value={stores.lab}>
-                <LearnContext value={stores.learn}>
-                  <AnimationClockProvider feed={stores.playback.getState().clock}>
-                    {children}
-                  </AnimationClockProvider>
-                </LearnContext>
+                <ComposeContext value={stores.compose}>
+                  <LearnContext value={stores.learn}>
+                    <AnimationClockProvider feed={stores.playback.getState().clock}>
+                      {children}
+                    </AnimationClockProvider>
+                  </LearnContext>
+                </ComposeContext>
               </LabContext>
             </PlaybackContext>
           </LibraryContext>

@@ -25,7 +25,7 @@ export function Chip({ title, icon, color = 'textPrimary', style, ...touchablePr
       <View style={[styles.chip, isActive && styles.active]}>
         {icon && <Icon icon={icon} size={18} color={contentColor} />}
         {title !== undefined && (
-          <AppText variant={isActive ? 'label' : 'detail'} color={contentColor} numberOfLines={1}>
+          <AppText variant="label" color={contentColor} numberOfLines={1}>
             {title}
           </AppText>
         )}

@@ -7,6 +7,7 @@ import { RATE_RANGE_HZ } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
 import { isInRange } from '@/domain/common/math';
 import { getRateReadout, isTone, parseRate } from '@/domain/music/rates';
+import { useContainerSize } from '@/hooks/useContainerSize';
 import { useDialogs } from '@/modals/dialogStore';
 import {
   selectRateHz,
@@ -24,18 +25,22 @@ import { RateCurveRow } from './RateCurveRow';
 const RATE_SUGGESTIONS = ['2', '4', '120 bpm', 'A2', 'A3', 'C4'];
 /** Holds the widest readout, so that the buttons stay put while the rate moves. */
 const READOUT_WIDTH = 136;
+const MIN_WIDTH_WITH_GLIDE_ICON = 322;
 
 export function RateCard() {
+  const [{ width }, onLayout] = useContainerSize();
+  const fontScale = useFontScale();
+  const isNarrow = width > 0 && width / fontScale < MIN_WIDTH_WITH_GLIDE_ICON;
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={[styles.readout, { flexBasis: READOUT_WIDTH * useFontScale() }]}>
+      <View onLayout={onLayout} style={styles.header}>
+        <View style={[styles.readout, { flexBasis: READOUT_WIDTH * fontScale }]}>
           <EditorRateReadout />
         </View>
         <View style={styles.buttons}>
           <OctaveChip title="÷2" label="Halve the rate" factor={0.5} />
           <OctaveChip title="×2" label="Double the rate" factor={2} />
-          <GlideChip />
+          <GlideChip hasIcon={!isNarrow} />
         </View>
       </View>
       <EditorRateSlider />
@@ -72,24 +77,34 @@ function OctaveChip({ title, label, factor }: { title: string; label: string; fa
     isInRange(selectRateHz(state) * factor, RATE_RANGE_HZ),
   );
   const multiplyRate = () => store.getState().setRate(selectRateHz(store.getState()) * factor);
-  return <Chip title={title} label={label} isDisabled={!isAvailable} onPress={multiplyRate} />;
+  return (
+    <Chip
+      title={title}
+      label={label}
+      isDisabled={!isAvailable}
+      onPress={multiplyRate}
+      style={styles.chip}
+    />
+  );
 }
 
-function GlideChip() {
+function GlideChip({ hasIcon }: { hasIcon: boolean }) {
   const toggleGlide = usePatchEditor((state) => state.toggleGlide);
   const isGliding = usePatchEditor((state) => state.glide !== null);
   const startsAsTone = usePatchEditor((state) =>
     isTone(state.glide?.[0]?.rateHz ?? selectRateHz(state)),
   );
+  const icon = startsAsTone ? TrendingDown : TrendingUp;
   return (
     <Chip
       title="Glide"
       label="Glide"
       hint={startsAsTone ? 'Slows the tone into pulses' : 'Speeds the pulses up into a tone'}
-      icon={startsAsTone ? TrendingDown : TrendingUp}
+      icon={hasIcon ? icon : undefined}
       color="accentText"
       isActive={isGliding}
       onPress={toggleGlide}
+      style={styles.chip}
     />
   );
 }
@@ -112,6 +127,8 @@ function EditorRateSlider() {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.gap, paddingBottom: SPACING.gap + 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  readout: { flexGrow: 1 },
-  buttons: { flexDirection: 'row', gap: 6 },
+  // The readout takes the spare width; the buttons fill the row only once they have wrapped.
+  readout: { flexGrow: 1000 },
+  buttons: { flexGrow: 1, flexDirection: 'row', gap: 6 },
+  chip: { flexGrow: 1 },
 });

@@ -42,6 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap + 2,
+    marginTop: SPACING.xs,
     marginHorizontal: SPACING.gap,
     padding: 6,
     borderRadius: RADIUS.card,

@@ -56,6 +56,13 @@ export function getSoundingPatch({ patch, glide }: PatchEditorState): Patch {
   return glide ? { ...patch, rateCurve: glide } : patch;
 }
 
+interface Recording {
+  recorder: RateRecorder;
+  startMs: number;
+  /** Returns if nothing is recorded. */
+  previousCurve: RateCurvePoint[] | undefined;
+}
+
 const getSecondsSince = (timeMs: number) => (Date.now() - timeMs) / 1000;
 
 export function createPatchEditorStore(
@@ -64,7 +71,7 @@ export function createPatchEditorStore(
 ): PatchEditorStore {
   let glideStartMs = 0;
   let glideTimer: ReturnType<typeof setTimeout> | undefined;
-  let recording: { recorder: RateRecorder; startMs: number } | null = null;
+  let recording: Recording | null = null;
 
   return createStore<PatchEditorState>((set, get) => {
     function getCurrentRateHz(): number {
@@ -126,19 +133,22 @@ export function createPatchEditorStore(
 
       async startRecording() {
         if (!(await transport.ensurePlaying()) || recording) return;
+        const previousCurve = get().patch.rateCurve;
         if (!get().glide) holdCurrentRate();
-        recording = { recorder: new RateRecorder(getCurrentRateHz()), startMs: Date.now() };
+        const recorder = new RateRecorder(getCurrentRateHz());
+        recording = { recorder, startMs: Date.now(), previousCurve };
         set({ isRecording: true });
       },
 
       stopRecording() {
         if (!recording) return false;
         if (get().glide) holdCurrentRate();
-        const rateCurve = recording.recorder.createCurve();
+        const recordedCurve = recording.recorder.createCurve();
+        const rateCurve = recordedCurve ?? recording.previousCurve;
         recording = null;
         set({ isRecording: false });
         if (rateCurve) patchDocument.edit((patch) => ({ ...patch, rateCurve }));
-        return rateCurve !== null;
+        return recordedCurve !== null;
       },
 
       replayCurve: transport.restart,
