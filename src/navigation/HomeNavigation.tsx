@@ -3,6 +3,8 @@ import { use } from 'react';
 
 import { DialogProvider } from '@/modals/DialogProvider';
 import { LabScreen } from '@/screens/lab/LabScreen';
+import { LearnStack } from '@/screens/learn/LearnStack';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useAutosave } from '@/store/autosaveStore';
 import { ColorSchemeContext, useColors } from '@/theme/theme';
 
@@ -25,6 +27,8 @@ export function HomeNavigation({ initialMessage }: { initialMessage: string | nu
       <DialogProvider initialMessage={initialMessage}>
         <Home.Navigator>
           <Home.Screen name="Lab" component={LabScreen} />
+          <Home.Screen name="Learn" component={LearnStack} />
+          <Home.Screen name="Settings" component={SettingsScreen} />
         </Home.Navigator>
       </DialogProvider>
     </NavigationContainer>
