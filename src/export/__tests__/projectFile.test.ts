@@ -106,6 +106,7 @@ describe('files as editors save them', () => {
     ['another key order', JSON.stringify(json, reverseKeys)],
     ['unsorted rate points', JSON.stringify({ ...json, ratePoints: json.ratePoints.toReversed() })],
     ['a null optional field', EXAMPLE_TEXT.replace('"gainDb"', '"pulsesPerBeat": null, "gainDb"')],
+    ['a capitalized choice', EXAMPLE_TEXT.replace('"hall"', '"Hall"')],
     ['spaces around a name', EXAMPLE_TEXT.replace('"Pulse"', '" Pulse "')],
   ])('%s changes nothing', (_description, text) => {
     expect(rewriteText(text)).toBe(rewriteText(EXAMPLE_TEXT));

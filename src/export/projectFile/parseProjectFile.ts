@@ -75,7 +75,7 @@ function parseJson(text: string): Result<unknown> {
   try {
     return succeed(JSON.parse(text.replace(BYTE_ORDER_MARK, '')));
   } catch (error) {
-    const detail = (error as SyntaxError).message;
+    const detail = (error as SyntaxError).message.replace(/\s+/g, ' ');
     return fail(`This file is damaged or isn’t a project: it isn’t valid JSON (${detail}).`);
   }
 }

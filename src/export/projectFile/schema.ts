@@ -23,7 +23,7 @@ import {
 } from '@/constants/limits';
 import { formatNumber } from '@/domain/common/format';
 import { isInRange } from '@/domain/common/math';
-import { parseName } from '@/domain/common/parse';
+import { normalizeInput, parseName } from '@/domain/common/parse';
 import { REVERB_TYPES, VOICINGS } from '@/domain/patch/types';
 
 export const PROJECT_FILE_FORMAT = 'overpulse-project';
@@ -53,7 +53,8 @@ function defineInteger(range: NumberRange) {
 }
 
 function defineChoice<const Options extends readonly string[]>(options: Options) {
-  return v.picklist(options, `must be one of ${options.map((name) => `"${name}"`).join(', ')}`);
+  const message = `must be one of ${options.map((name) => `"${name}"`).join(', ')}`;
+  return v.pipe(v.string(message), v.transform(normalizeInput), v.picklist(options, message));
 }
 
 /** Checks the length before any item, so that an oversized list is refused at once. */
