@@ -42,6 +42,7 @@ test.each([
     'modules/pulse-engine/android/src/main/java/com/overpulse/engine/PulseEngineModule.kt',
     ENGINE_TYPES,
   ],
+  ['targets/audio-unit/ios/PulsePluginModule.swift', 'src/plugin/pluginModule.ts'],
 ])('%s defines the functions of %s', (nativePath, typesPath) => {
   const declaredSignatures = getDeclaredSignatures(typesPath);
   expect(declaredSignatures).not.toEqual([]);
