@@ -9,7 +9,8 @@ import type { Project } from '@/domain/project/types';
 import { type ExportOutcome, exportProject } from '@/export/exportProject';
 import { FILE_TOO_LARGE_MESSAGE, parseProjectFile } from '@/export/projectFile';
 
-import { createNodeEngineModule } from '../../dev/engine/nodeEngineModule';
+import { createNodeEngineModule, loadEngineWasm } from '../../dev/engine/nodeEngineModule';
+import { WasmExporter } from '../../dev/engine/WasmExporter';
 import { createNodeFileStorage } from '../../dev/files/nodeFileStorage';
 import { type RenderArguments, resolveRange } from './renderArguments';
 
@@ -25,12 +26,19 @@ export function readProjectFile(filePath: string): Project {
 }
 
 async function createEngine(): Promise<AudioEngine> {
-  const module = await createNodeEngineModule();
+  const exporter = new WasmExporter(await loadEngineWasm());
+  // Every chunk uses one buffer: V8 lets tens of megabytes of dead ones pile up before it collects.
+  let chunkBuffer: Uint8Array | undefined;
   return createAudioEngine({
-    ...module,
-    // Here the engine shares the main thread, so signal handlers run only between chunks.
-    readExport: (handle, capacity) =>
-      setImmediate().then(() => module.readExport(handle, capacity)),
+    ...(await createNodeEngineModule()),
+    createExport: async (snapshot, options) => exporter.createExport(snapshot, options),
+    async readExport(handle, capacity) {
+      // The engine shares the main thread here, so signal handlers run only between chunks.
+      await setImmediate();
+      chunkBuffer ??= new Uint8Array(capacity);
+      return exporter.readExport(handle, capacity, chunkBuffer);
+    },
+    destroyExport: async (handle) => exporter.destroyExport(handle),
   });
 }
 

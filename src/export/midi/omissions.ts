@@ -21,7 +21,7 @@ const REASONS: Record<number, { title: string; message: string }> = {
   3: { title: 'too high for MIDI', message: 'Left out while above G9, the highest MIDI note.' },
 };
 
-interface Omission {
+export interface Omission {
   clipKey: number;
   voiceIndex: number;
   flag: number;

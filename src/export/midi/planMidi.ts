@@ -4,7 +4,7 @@ import { getExportRange } from '../exportRange';
 import type { ExportNotice, ExportProblem, ExportRequest, PlanResult } from '../types';
 import { assignChannels } from './assignChannels';
 import { EVENT_RECORD_BYTES, MidiFileEncoder } from './MidiFileEncoder';
-import { decodeOmissions, describeOmissions } from './omissions';
+import { decodeOmissions, describeOmissions, type Omission } from './omissions';
 
 /**
  * A file's tracks follow one another, so they are held in memory until the last event. This bounds
@@ -49,13 +49,13 @@ async function countEvents(engine: Renderer, render: MidiRender): Promise<number
 }
 
 async function findOmissionNotices(engine: Renderer, render: MidiRender): Promise<ExportNotice[]> {
-  const chunks: Uint8Array[] = [];
+  const omissionsByChunk: Omission[][] = [];
   await engine.render({
     ...render,
     content: 'midiOmissions',
-    onChunk: (bytes) => void chunks.push(bytes),
+    onChunk: (bytes) => void omissionsByChunk.push(decodeOmissions(bytes)),
   });
-  return describeOmissions(render.project, chunks.flatMap(decodeOmissions));
+  return describeOmissions(render.project, omissionsByChunk.flat());
 }
 
 export async function planMidi(
