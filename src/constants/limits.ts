@@ -22,6 +22,7 @@ export const MAX_AUDIBLE_SAMPLE_RATE_FRACTION = 0.45;
 
 export const DEFAULT_LEVEL_DB = -6;
 export const BEATS_PER_BAR = 4;
+export const MIDI_CHANNEL_COUNT = 16;
 
 export const MAX_VOICE_COUNT = 16;
 export const MAX_TRACK_COUNT = 8;

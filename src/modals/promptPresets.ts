@@ -13,7 +13,7 @@ export function getNameField(initialText: string) {
 export function getNumberField(value: number, range: NumberRange, unit = '') {
   return {
     hint: `${formatNumber(range.min, 3)} to ${formatNumber(range.max, 3)} ${unit}`,
-    initialText: String(Number(value.toFixed(2))),
+    initialText: String(Number(value.toFixed(3))),
     // The decimal pad has no minus sign.
     keyboardType: range.min < 0 ? ('numbers-and-punctuation' as const) : ('decimal-pad' as const),
     parse: (text: string) => parseNumberInRange(text, range, unit),

@@ -40,6 +40,7 @@ test.each([
   ['kMaxAudibleSampleRateFraction', limits.MAX_AUDIBLE_SAMPLE_RATE_FRACTION],
   ['kMaxVoiceCount', limits.MAX_VOICE_COUNT],
   ['kMaxTrackCount', limits.MAX_TRACK_COUNT],
+  ['kMidiChannelCount', limits.MIDI_CHANNEL_COUNT],
   ['kMaxClipsPerTrack', limits.MAX_CLIPS_PER_TRACK],
   ['kMaxDurationSeconds', limits.MAX_DURATION_SECONDS],
   ['kMaxRatePointCount', limits.MAX_RATE_POINT_COUNT],

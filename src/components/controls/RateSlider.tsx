@@ -28,7 +28,6 @@ const WIDEST_TICK_SPACING = 10;
 const NARROWEST_TICK_SPACING = 1.6;
 const SNAP_DISTANCE = 2.5;
 const THRESHOLD_LABEL_WIDTH = 80;
-/** A screen reader's step: a third of an octave. */
 const ACCESSIBILITY_FACTOR = 2 ** (1 / 3);
 
 interface RateSliderProps extends Omit<AdjustableProps, 'valueText' | 'label'> {
@@ -38,6 +37,8 @@ interface RateSliderProps extends Omit<AdjustableProps, 'valueText' | 'label'> {
   hasDetents?: boolean;
   /** False hides the 20 Hz mark. */
   hasThreshold?: boolean;
+  /** Replaces a screen reader's step of a third of an octave. */
+  onStep?(direction: 1 | -1): void;
 }
 
 /** Ticks crowd together towards the right, as pulses do on the way to a tone. */
@@ -96,10 +97,12 @@ export function RateSlider({ hasDetents = true, hasThreshold = true, ...props }:
   }));
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbX.get() }] }));
 
+  const stepRate = (direction: number) =>
+    props.onChange(clamp(value * ACCESSIBILITY_FACTOR ** direction, RATE_RANGE_HZ));
   const viewProps = getAdjustableViewProps(
     { ...adjustable, value: getRatePosition(value) },
     { min: 0, max: 1 },
-    (direction) => props.onChange(clamp(value * ACCESSIBILITY_FACTOR ** direction, RATE_RANGE_HZ)),
+    props.onStep ?? stepRate,
   );
   const tickPath = getTickPath(trackLength);
   const thresholdX = TRACK_INSET + getRatePosition(TONE_THRESHOLD_HZ) * trackLength;

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -52,14 +52,21 @@ export function useDraggedValue(props: AdjustableProps, detents: readonly number
   const { value, onChange, onGestureStart, onGestureEnd } = props;
   const displayedValue = useSharedValue(value);
   const isDragging = useSharedValue(false);
+  const [finishedDragCount, setFinishedDragCount] = useState(0);
 
+  // Also after each drag, since the owner may have rounded or refused its last value.
   useEffect(() => {
     if (!isDragging.get()) displayedValue.set(value);
-  }, [value, displayedValue, isDragging]);
+  }, [value, finishedDragCount, displayedValue, isDragging]);
 
   const reportChange = (nextValue: number) => {
     onChange(nextValue);
     if (detents.includes(nextValue)) playSelectionHaptic();
+  };
+
+  const reportEnd = () => {
+    onGestureEnd?.();
+    setFinishedDragCount((count) => count + 1);
   };
 
   const startDrag = () => {
@@ -78,7 +85,7 @@ export function useDraggedValue(props: AdjustableProps, detents: readonly number
   const endDrag = () => {
     'worklet';
     isDragging.set(false);
-    if (onGestureEnd) scheduleOnRN(onGestureEnd);
+    scheduleOnRN(reportEnd);
   };
 
   return { displayedValue, isDragging, startDrag, moveTo, endDrag };

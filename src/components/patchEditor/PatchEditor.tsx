@@ -11,10 +11,9 @@ import { useFontScale } from '@/theme/fontScale';
 import { Card } from '../layout/Card';
 import type { Motion } from '../rings/RingMotion';
 import { ChordChips, VoicingControl } from './ChordControls';
-import { EditorRings } from './EditorRings';
 import { RateCard } from './RateCard';
-import { RecordButton } from './RecordButton';
 import { ReverbControls } from './ReverbControls';
+import { RingsPane } from './RingsPane';
 import { VoiceList } from './VoiceList';
 
 const MIN_TWO_COLUMN_WIDTH = 720;
@@ -27,7 +26,7 @@ const MIN_RINGS_SIZE = 176;
 interface PatchEditorProps {
   /** From `usePatchMotion`. */
   motion: Motion;
-  /** The rate that the rings show, for a patch that follows a tempo. */
+  /** The rate that the rings and strips show, for a patch that follows a tempo. */
   ringRateHz?: number;
   /** Replaces the rate card and hides Record, for a patch that follows a tempo. */
   rateCard?: ReactNode;
@@ -57,12 +56,12 @@ function StackedLayout({ size, ...props }: LayoutProps) {
   return (
     <ScrollView contentContainerStyle={styles.scrollContent} showsVerticalScrollIndicator={false}>
       <View style={{ height: ringsHeight }}>
-        <RingsPane {...props} />
+        <RingsSection {...props} />
       </View>
       <RateSection {...props} />
       <View style={hasTwoColumns ? styles.columns : styles.stack}>
         <View style={hasTwoColumns && styles.fill}>
-          <VoiceList />
+          <VoiceList baseRateHz={props.ringRateHz} />
         </View>
         <View style={[styles.stack, hasTwoColumns && styles.secondColumn]}>
           <SoundCards {...props} />
@@ -77,7 +76,7 @@ function SideBySideLayout({ size, ...props }: LayoutProps) {
   return (
     <View style={styles.panes}>
       <View style={[styles.leftPane, { flex: isTall ? 1.3 : 0.75 }]}>
-        <RingsPane {...props} />
+        <RingsSection {...props} />
         {isTall && <RateSection {...props} />}
       </View>
       <View style={styles.fill}>
@@ -86,7 +85,7 @@ function SideBySideLayout({ size, ...props }: LayoutProps) {
           showsVerticalScrollIndicator={false}
         >
           {!isTall && <RateSection {...props} />}
-          <VoiceList />
+          <VoiceList baseRateHz={props.ringRateHz} />
           <SoundCards {...props} />
         </ScrollView>
       </View>
@@ -94,21 +93,8 @@ function SideBySideLayout({ size, ...props }: LayoutProps) {
   );
 }
 
-function RingsPane({ motion, ringRateHz, rateCard }: PatchEditorProps) {
-  const [{ width, height }, onLayout] = useContainerSize();
-  const size = Math.floor(Math.min(width, height));
-  return (
-    <View onLayout={onLayout} style={styles.fill}>
-      <View style={styles.rings}>
-        {size > 0 && <EditorRings size={size} motion={motion} baseRateHz={ringRateHz} />}
-      </View>
-      {!rateCard && (
-        <View style={styles.record}>
-          <RecordButton />
-        </View>
-      )}
-    </View>
-  );
+function RingsSection({ motion, ringRateHz, rateCard }: PatchEditorProps) {
+  return <RingsPane motion={motion} rateHz={ringRateHz} canRecord={!rateCard} />;
 }
 
 function RateSection({ header, rateCard }: PatchEditorProps) {
@@ -146,6 +132,4 @@ const styles = StyleSheet.create({
   secondColumn: { flex: 1, paddingTop: SPACING.xs },
   panes: { flex: 1, flexDirection: 'row' },
   leftPane: { gap: SPACING.gap, paddingLeft: SPACING.screen, paddingBottom: SPACING.gap },
-  rings: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  record: { position: 'absolute', right: 0, bottom: -6 },
 });

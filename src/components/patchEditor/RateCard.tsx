@@ -1,10 +1,9 @@
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RATE_RANGE_HZ } from '@/constants/limits';
-import { SPACING } from '@/constants/tokens';
 import { isInRange } from '@/domain/common/math';
 import { getRateReadout, isTone, parseRate } from '@/domain/music/rates';
 import { useContainerSize } from '@/hooks/useContainerSize';
@@ -19,12 +18,11 @@ import { useFontScale } from '@/theme/fontScale';
 import { Chip } from '../controls/Chip';
 import { RateReadout } from '../controls/RateReadout';
 import { RateSlider } from '../controls/RateSlider';
-import { Card } from '../layout/Card';
+import { OctaveChips } from './OctaveChips';
+import { RateCardLayout } from './RateCardLayout';
 import { RateCurveRow } from './RateCurveRow';
 
 const RATE_SUGGESTIONS = ['2', '4', '120 bpm', 'A2', 'A3', 'C4'];
-/** Holds the widest readout, so that the buttons stay put while the rate moves. */
-const READOUT_WIDTH = 136;
 const MIN_WIDTH_WITH_GLIDE_ICON = 322;
 
 export function RateCard() {
@@ -32,20 +30,19 @@ export function RateCard() {
   const fontScale = useFontScale();
   const isNarrow = width > 0 && width / fontScale < MIN_WIDTH_WITH_GLIDE_ICON;
   return (
-    <Card style={styles.card}>
-      <View onLayout={onLayout} style={styles.header}>
-        <View style={[styles.readout, { flexBasis: READOUT_WIDTH * fontScale }]}>
-          <EditorRateReadout />
-        </View>
-        <View style={styles.buttons}>
-          <OctaveChip title="÷2" label="Halve the rate" factor={0.5} />
-          <OctaveChip title="×2" label="Double the rate" factor={2} />
+    <RateCardLayout
+      onHeaderLayout={onLayout}
+      readout={<EditorRateReadout />}
+      buttons={
+        <>
+          <EditorOctaveChips />
           <GlideChip hasIcon={!isNarrow} />
-        </View>
-      </View>
+        </>
+      }
+    >
       <EditorRateSlider />
       <RateCurveRow />
-    </Card>
+    </RateCardLayout>
   );
 }
 
@@ -71,21 +68,13 @@ function EditorRateReadout() {
   return <RateReadout {...getRateReadout(rateHz)} onPress={promptForRate} />;
 }
 
-function OctaveChip({ title, label, factor }: { title: string; label: string; factor: number }) {
+function EditorOctaveChips() {
   const store = usePatchEditorStore();
-  const isAvailable = usePatchEditor((state) =>
-    isInRange(selectRateHz(state) * factor, RATE_RANGE_HZ),
-  );
-  const multiplyRate = () => store.getState().setRate(selectRateHz(store.getState()) * factor);
-  return (
-    <Chip
-      title={title}
-      label={label}
-      isDisabled={!isAvailable}
-      onPress={multiplyRate}
-      style={styles.chip}
-    />
-  );
+  const canHalve = usePatchEditor((state) => isInRange(selectRateHz(state) / 2, RATE_RANGE_HZ));
+  const canDouble = usePatchEditor((state) => isInRange(selectRateHz(state) * 2, RATE_RANGE_HZ));
+  const multiplyRate = (factor: number) =>
+    store.getState().setRate(selectRateHz(store.getState()) * factor);
+  return <OctaveChips canHalve={canHalve} canDouble={canDouble} onMultiply={multiplyRate} />;
 }
 
 function GlideChip({ hasIcon }: { hasIcon: boolean }) {
@@ -125,10 +114,5 @@ function EditorRateSlider() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingTop: SPACING.gap, paddingBottom: SPACING.gap + 2 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  // The readout takes the spare width; the buttons fill the row only once they have wrapped.
-  readout: { flexGrow: 1000 },
-  buttons: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   chip: { flexGrow: 1 },
 });

@@ -9,12 +9,14 @@ import { AppText } from '../AppText';
 export interface VoiceCaptionProps {
   voice: Voice;
   index: number;
+  /** Replaces the editor's rate, for a patch that follows a tempo. */
+  baseRateHz?: number;
 }
 
 interface CaptionLinesProps {
   title: string;
   detail: string;
-  isWarning: boolean;
+  isWarning?: boolean;
 }
 
 export function CaptionLines({ title, detail, isWarning }: CaptionLinesProps) {
@@ -31,9 +33,9 @@ export function CaptionLines({ title, detail, isWarning }: CaptionLinesProps) {
 }
 
 /** A strip's interval name, and its pulse rate or note. */
-export function VoiceCaption({ voice }: VoiceCaptionProps) {
+export function VoiceCaption({ voice, baseRateHz }: VoiceCaptionProps) {
   const frequencyText = usePatchEditor((state) => {
-    const frequencyHz = selectRateHz(state) * getRatioValue(voice);
+    const frequencyHz = (baseRateHz ?? selectRateHz(state)) * getRatioValue(voice);
     return isTooHighToHear(frequencyHz, state.sampleRate)
       ? null
       : formatVoiceFrequency(frequencyHz);

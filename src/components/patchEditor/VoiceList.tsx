@@ -20,9 +20,10 @@ const MIN_ONE_LINE_STRIP_WIDTH = 332;
 interface VoiceListProps {
   /** Replaces each strip's interval name and rate; the plug-in shows its MIDI channel. */
   Caption?: ComponentType<VoiceCaptionProps>;
+  baseRateHz?: VoiceCaptionProps['baseRateHz'];
 }
 
-export function VoiceList({ Caption = VoiceCaption }: VoiceListProps) {
+export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps) {
   const voiceIds = usePatchEditor(useShallow(({ patch }) => patch.voices.map(({ id }) => id)));
   const edit = usePatchEditor((state) => state.edit);
   const [{ width }, onLayout] = useContainerSize();
@@ -54,6 +55,7 @@ export function VoiceList({ Caption = VoiceCaption }: VoiceListProps) {
             index={index}
             isStacked={isStacked}
             Caption={Caption}
+            baseRateHz={baseRateHz}
           />
         ))}
       </View>

@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { useAutosave } from '@/store/autosaveStore';
 import { usePlayback } from '@/store/playback/playbackStore';
 
-import { FullScreenMessage } from './FullScreenMessage';
+import { FullScreenMessage } from '@/components/layout/FullScreenMessage';
 
 /** Replaces the app after a rendering error. The stores outlive it, so no edit is lost. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {

@@ -2,7 +2,7 @@ import { Button } from '@/components/controls/Button';
 import { useDialogs } from '@/modals/dialogStore';
 import { type StorageFailure, useDeleteAllData, useStorage } from '@/store/storageStore';
 
-import { FullScreenMessage } from './FullScreenMessage';
+import { FullScreenMessage } from '@/components/layout/FullScreenMessage';
 
 const MESSAGES: Record<StorageFailure, { title: string; message: string }> = {
   newer: {

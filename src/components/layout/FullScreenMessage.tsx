@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/components/layout/EmptyState';
-import { BrandMark } from '@/components/rings/BrandMark';
+import { EmptyState } from './EmptyState';
+import { BrandMark } from '../rings/BrandMark';
 import { createThemedStyles } from '@/theme/theme';
 
 interface FullScreenMessageProps {
