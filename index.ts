@@ -15,6 +15,7 @@ const services: AppServices = {
   engineModule,
   database: createDatabaseService(engineModule.getDatabaseDirectory()),
   files: createFileService(),
+  pluginLibrary: engineModule,
 };
 
 registerRootComponent(() => createElement(App, { services }));

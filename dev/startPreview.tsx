@@ -8,6 +8,7 @@ import { addFaultInjection } from './database/faultInjection';
 import { createBrowserEngineModule } from './engine/browserEngineModule';
 import { createBrowserFileService } from './files/browserFileService';
 import { showStartupMessage } from './page/startupMessage';
+import { browserPluginLibrary } from './plugin/browserPluginLibrary';
 
 /** Renders the app with stand-ins for the services that only a phone has. */
 export async function startPreview(): Promise<void> {
@@ -19,6 +20,6 @@ export async function startPreview(): Promise<void> {
   const { files, fileControls } = createBrowserFileService();
   window.previewControls = { ...outputControls, ...databaseControls, ...fileControls };
 
-  const services = { engineModule, database, files };
+  const services = { engineModule, database, files, pluginLibrary: browserPluginLibrary };
   registerRootComponent(() => <App services={services} />);
 }

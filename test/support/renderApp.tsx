@@ -4,6 +4,7 @@ import { App } from '@/App';
 
 import { createFakeEngineModule } from '../fakes/fakeEngineModule';
 import { FakeFileService } from '../fakes/FakeFileService';
+import { FakePluginLibrary } from '../fakes/FakePluginLibrary';
 import { createSqlDatabaseService } from '../fakes/sqlDatabase';
 
 export async function createTestServices(overrides = {}) {
@@ -11,6 +12,7 @@ export async function createTestServices(overrides = {}) {
     engineModule: createFakeEngineModule(),
     database: await createSqlDatabaseService(),
     files: new FakeFileService(),
+    pluginLibrary: new FakePluginLibrary(),
     ...overrides,
   };
 }
