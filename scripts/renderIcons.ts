@@ -1,10 +1,11 @@
 // Renders the icons and the splash image from assets/images/mark.svg.
 // Usage: npx tsx scripts/renderIcons.ts
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import { findChromium } from '../e2e/support/baseConfig';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../assets/images');
 const IMAGE_SIZE_PIXELS = 1024;
@@ -23,8 +24,7 @@ const IMAGES = [
 
 async function renderIcons(): Promise<void> {
   const mark = readFileSync(path.join(IMAGE_DIRECTORY, 'mark.svg'), 'utf8');
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({
     viewport: { width: IMAGE_SIZE_PIXELS, height: IMAGE_SIZE_PIXELS },
   });

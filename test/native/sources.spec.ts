@@ -61,3 +61,8 @@ test.each([
 ])('%s is valid Ruby', (filePath) => {
   expect(runProgram('ruby', ['-c', filePath]).stdout).toContain('Syntax OK');
 });
+
+test.each(['pulse_engine.h', 'pulse_plugin.h'])('%s is plain C, as Swift requires', (fileName) => {
+  const headerPath = `modules/pulse-engine/cpp/include/${fileName}`;
+  expect(runProgram('cc', ['-std=c99', '-pedantic', '-fsyntax-only', headerPath]).stderr).toBe('');
+});
