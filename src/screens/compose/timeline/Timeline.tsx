@@ -1,0 +1,117 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Size } from '@/hooks/useContainerSize';
+import { type ProjectSession, useProject } from '@/store/compose/projectSession';
+import { createThemedStyles } from '@/theme/theme';
+
+import { EmptyProjectHint } from '../project/EmptyProjectHint';
+import { SELECTION_BAR_CLEARANCE, SelectionBar } from '../project/SelectionBar';
+import type { ClipActions } from '../project/useClipActions';
+import { useSelectedItem } from '../project/useSelectedItem';
+import { useTimelineGesture } from './gestures/useTimelineGesture';
+import { HeaderColumn } from './headers/HeaderColumn';
+import { Lanes } from './lanes/Lanes';
+import { PlayheadElement, Ruler } from './lanes/Ruler';
+import { useTileWindow } from './lanes/useTileWindow';
+import { getTimelineLayout, RULER_HEIGHT } from './layout';
+import { ClipSelection } from './overlays/ClipSelection';
+import { DragReadout } from './overlays/DragReadout';
+import { LoopOverlay } from './overlays/LoopOverlay';
+import { Playhead } from './overlays/Playhead';
+import { RatePointSelection } from './overlays/RatePointSelection';
+import { TrackScrollBar } from './overlays/TrackScrollBar';
+import { TimelineContext } from './timelineContext';
+import { useAutoReveal } from './useAutoReveal';
+import { usePlayhead } from './usePlayhead';
+import { useViewport } from './viewport';
+
+interface TimelineProps {
+  session: ProjectSession;
+  size: Size;
+  clipActions: ClipActions;
+}
+
+/** The ruler, track headers, clips and rate lane of an open project. */
+export function Timeline({ session, size, clipActions }: TimelineProps) {
+  const styles = useStyles();
+  const trackCount = useProject(session, (project) => project.tracks.length);
+  const lengthBeats = useProject(session, (project) => project.lengthBeats);
+  const selectedItem = useSelectedItem(session);
+  const { location, ratePoint } = selectedItem;
+
+  const layout = getTimelineLayout(size, trackCount);
+  const { viewWidth, viewHeight, contentHeight } = layout;
+  const clearance = location || ratePoint ? SELECTION_BAR_CLEARANCE : 0;
+  const maxScrollY = Math.max(0, contentHeight + clearance - viewHeight);
+  const limits = { viewWidth, viewHeight, lengthBeats, maxScrollY };
+  const viewport = useViewport(limits);
+  const timeline = { session, layout, viewport, clipActions };
+
+  const tileWindow = useTileWindow(viewport, viewWidth);
+  const playheadBeat = usePlayhead(session, viewport, limits);
+  const selectedClip = location && { trackIndex: location.trackIndex, clipIndex: location.clipIndex };
+  const { gesture, dragState, dragTarget } = useTimelineGesture(timeline, limits, selectedClip);
+  useAutoReveal(timeline, limits, selectedItem, dragTarget !== null);
+
+  const { scrollY } = viewport;
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
+  const contentFrame = { height: Math.max(viewHeight, contentHeight + SELECTION_BAR_CLEARANCE) };
+
+  return (
+    <TimelineContext value={timeline}>
+      <View testID="timeline" style={styles.timeline}>
+        <HeaderColumn limits={limits} playheadBeat={playheadBeat} />
+        <GestureDetector gesture={gesture}>
+          <View testID="timeline-surface" collapsable={false} style={styles.surface}>
+            {tileWindow && <Ruler tileWindow={tileWindow} />}
+            <PlayheadElement playheadBeat={playheadBeat} limits={limits} />
+            <View style={styles.lanes}>
+              <Animated.View style={[styles.content, contentFrame, scrollStyle]}>
+                {tileWindow && <Lanes tileWindow={tileWindow} />}
+                {location && (
+                  <ClipSelection
+                    key={location.clip.id}
+                    location={location}
+                    dragKind={dragTarget && 'clipIndex' in dragTarget ? dragTarget.kind : null}
+                    dragState={dragState}
+                  />
+                )}
+                {ratePoint && (
+                  <RatePointSelection
+                    key={ratePoint.id}
+                    point={ratePoint}
+                    isDragging={dragTarget?.kind === 'ratePoint'}
+                    draft={dragState.draft}
+                  />
+                )}
+              </Animated.View>
+            </View>
+            <LoopOverlay draft={dragState.draft} />
+            <Playhead playheadBeat={playheadBeat} />
+            {maxScrollY > 0 && <TrackScrollBar limits={limits} />}
+            {dragTarget && <DragReadout draft={dragState.draft} />}
+          </View>
+        </GestureDetector>
+        <EmptyProjectHint session={session} left={layout.headerWidth} top={RULER_HEIGHT} />
+        {!dragTarget && (
+          <SelectionBar session={session} selectedItem={selectedItem} clipActions={clipActions} />
+        )}
+      </View>
+    </TimelineContext>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  timeline: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
+  // The surface takes every touch, so that a tile can unmount under a finger.
+  surface: { flex: 1, overflow: 'hidden', pointerEvents: 'box-only' },
+  lanes: {
+    flex: 1,
+    marginTop: RULER_HEIGHT,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceInset,
+  },
+  content: { position: 'absolute', top: 0, left: 0, right: 0 },
+}));

@@ -1,0 +1,106 @@
+import { isTone } from '@/domain/music/rates';
+import { getRatioValue } from '@/domain/music/ratios';
+import { countBaseCycles, getBasePhase, type RateContext } from '@/domain/project/clipPhase';
+import { getClipEndBeat } from '@/domain/project/mixing';
+import { convertBeatsToSeconds } from '@/domain/project/time';
+import type { Clip } from '@/domain/project/types';
+
+import { type Band, formatPoint } from './shapes';
+import { getTileX, type Tile } from './tiles';
+
+/** Onsets are interpolated within columns of this width. */
+const COLUMN_WIDTH = 8;
+/** Closer onsets are drawn as a line, as tones are. */
+const MIN_DOT_SPACING = 2.5;
+/** An onset on a clip's edge is drawn this far inside. */
+const EDGE_INSET = 4;
+/** Covers a dot that straddles two tiles. */
+const TILE_OVERLAP = 8;
+const MAX_ROW_COUNT = 8;
+const PHASE_EPSILON = 1e-6;
+
+export interface PatternPaths {
+  /** One short stroke for each pulse. */
+  dots: string;
+  lines: string;
+}
+
+interface Column {
+  startX: number;
+  endX: number;
+  startPhase: number;
+  endPhase: number;
+  durationSeconds: number;
+}
+
+function getColumns(clip: Clip, context: RateContext, tile: Tile): Column[] {
+  const overlapBeats = TILE_OVERLAP / tile.pixelsPerBeat;
+  const firstBeat = Math.max(clip.startBeat, tile.startBeat - overlapBeats);
+  const lastBeat = Math.min(getClipEndBeat(clip), tile.endBeat + overlapBeats);
+  const columnCount = Math.ceil(((lastBeat - firstBeat) * tile.pixelsPerBeat) / COLUMN_WIDTH);
+  const columnBeats = (lastBeat - firstBeat) / columnCount;
+
+  const columns: Column[] = [];
+  for (let index = 0; index < columnCount; index++) {
+    const startBeat = firstBeat + index * columnBeats;
+    const endBeat = startBeat + columnBeats;
+    const startPhase = columns.at(-1)?.endPhase ?? getBasePhase(clip, context, firstBeat);
+    columns.push({
+      startX: getTileX(tile, startBeat),
+      endX: getTileX(tile, endBeat),
+      startPhase,
+      endPhase: startPhase + countBaseCycles(clip, context, startBeat, endBeat),
+      durationSeconds: convertBeatsToSeconds(columnBeats, context.tempoBpm),
+    });
+  }
+  return columns;
+}
+
+function getRowPaths(columns: Column[], ratio: number, y: number, limitX: (x: number) => number) {
+  const paths: PatternPaths = { dots: '', lines: '' };
+  let isLineOpen = false;
+  for (const { startX, endX, startPhase, endPhase, durationSeconds } of columns) {
+    const pulseCount = (endPhase - startPhase) * ratio;
+    const spacing = (endX - startX) / pulseCount;
+    const isLine = spacing < MIN_DOT_SPACING || isTone(pulseCount / durationSeconds);
+    if (isLine) {
+      if (!isLineOpen) paths.lines += `M${formatPoint(limitX(startX), y)}`;
+      paths.lines += `H${Math.round(limitX(endX))}`;
+    } else {
+      const firstPulse = Math.ceil(startPhase * ratio - PHASE_EPSILON);
+      for (let pulse = firstPulse; pulse < endPhase * ratio - PHASE_EPSILON; pulse++) {
+        const x = startX + (pulse - startPhase * ratio) * spacing;
+        paths.dots += `M${formatPoint(limitX(x), y)}h.1`;
+      }
+    }
+    isLineOpen = isLine;
+  }
+  return paths;
+}
+
+/** One row for each sounding voice, the highest on top: dots at its onsets, or a line for a tone. */
+export function getPatternPaths(
+  clip: Clip,
+  context: RateContext,
+  tile: Tile,
+  band: Band,
+): PatternPaths {
+  const columns = getColumns(clip, context, tile);
+  const ratios = clip.patch.voices
+    .filter((voice) => !voice.muted)
+    .map(getRatioValue)
+    .sort((a, b) => b - a)
+    .slice(-MAX_ROW_COUNT);
+  const rowHeight = (band.bottom - band.top) / ratios.length;
+  const minX = getTileX(tile, clip.startBeat) + EDGE_INSET;
+  const maxX = getTileX(tile, getClipEndBeat(clip)) - EDGE_INSET;
+  const limitX = (x: number) => Math.min(maxX, Math.max(minX, x));
+
+  const rows = ratios.map((ratio, index) =>
+    getRowPaths(columns, ratio, band.top + (index + 0.5) * rowHeight, limitX),
+  );
+  return {
+    dots: rows.map((row) => row.dots).join(''),
+    lines: rows.map((row) => row.lines).join(''),
+  };
+}

@@ -1,0 +1,68 @@
+import { createId } from '@/domain/common/id';
+import { moveClip, moveClipHandle } from '@/domain/project/clipEdits';
+import { getHandleBeat } from '@/domain/project/clipTiming';
+import { moveRatePoint } from '@/domain/project/rateLane';
+import { useSettings } from '@/store/settingsStore';
+
+import { useProjectEdit } from '../../project/useProjectEdit';
+import { useRatePointActions } from '../../project/useRatePointActions';
+import type { TimelineContextValue } from '../timelineContext';
+import { getSnappedMultiplier } from './draft';
+import { findTrackIndex } from './hitTest';
+import type { Draft, DragTarget, TimelinePoint } from './types';
+
+/** What taps, holds and finished drags do to the project. */
+export function useTouchActions({ session, layout, clipActions }: TimelineContextValue) {
+  const applyEdit = useProjectEdit(session);
+  const ratePointActions = useRatePointActions(session);
+  const isSnapEnabled = useSettings((settings) => settings.isSnapEnabled);
+  const { selection } = session;
+
+  function getTrackIdAt(y: number | null): string | null {
+    const trackIndex = y === null ? null : findTrackIndex(layout, y);
+    return trackIndex === null ? null : (session.getProject().tracks[trackIndex]?.id ?? null);
+  }
+
+  function tapEmptyLane(beat: number, y: number) {
+    const activeTrackId = getTrackIdAt(y);
+    if (activeTrackId === null && y < layout.contentHeight) {
+      const { rateLaneTop, rateLaneHeight } = layout;
+      const multiplier = getSnappedMultiplier(y - rateLaneTop, rateLaneHeight, isSnapEnabled);
+      ratePointActions.add({ id: createId(), beat, multiplier });
+      return;
+    }
+    // The tap that ends a selection leaves the playhead alone.
+    if (selection.getState().selectedId === null) session.seek(beat);
+    selection.setState({ selectedId: null, ...(activeTrackId && { activeTrackId }) });
+  }
+
+  function handleTap({ beat, y }: TimelinePoint, target: DragTarget | null) {
+    if (y === null) session.seek(beat);
+    else if (target?.kind === 'move') clipActions.openEditor(target.id);
+    else if (target?.kind === 'ratePoint') selection.setState({ selectedId: target.id });
+    else tapEmptyLane(beat, y);
+  }
+
+  function handleHoldEmptyLane({ beat, y }: TimelinePoint) {
+    const activeTrackId = getTrackIdAt(y);
+    if (y === null || activeTrackId !== null) session.seek(beat);
+    if (activeTrackId !== null) selection.setState({ activeTrackId, isClipPickerOpen: true });
+  }
+
+  function commitDraft(draft: Draft) {
+    if (draft.kind === 'range') {
+      selection.setState({ range: draft.range, isLooping: true });
+    } else if (draft.kind === 'ratePoint') {
+      applyEdit((project) => moveRatePoint(project, draft.point.id, draft.point));
+    } else {
+      const { kind, id, frame } = draft;
+      applyEdit((project) =>
+        kind === 'move'
+          ? moveClip(project, id, frame.trackIndex, frame.startBeat)
+          : moveClipHandle(project, id, kind, getHandleBeat(frame, kind)),
+      );
+    }
+  }
+
+  return { handleTap, handleHoldEmptyLane, commitDraft };
+}

@@ -1,0 +1,42 @@
+import Svg, { Path } from 'react-native-svg';
+
+import type { Clip } from '@/domain/project/types';
+import { useProject } from '@/store/compose/projectSession';
+import { useColors } from '@/theme/theme';
+
+import { getClipPaths } from '../drawing/clipPaths';
+import { type Tile, TILE_WIDTH } from '../drawing/tiles';
+import { useTimeline } from '../timelineContext';
+
+export const CLIP_FILL_OPACITY = 0.22;
+const DOT_SIZE = 3.6;
+const LINE_WIDTH = 2;
+
+interface ClipArtworkProps {
+  clips: readonly Clip[];
+  tile: Tile;
+  color: string;
+}
+
+/** The bodies, patterns and fades of a track's clips within one tile. */
+export function ClipArtwork({ clips, tile, color }: ClipArtworkProps) {
+  const { session, layout } = useTimeline();
+  const { surfaceInset } = useColors();
+  const tempoBpm = useProject(session, (project) => project.tempoBpm);
+  const ratePoints = useProject(session, (project) => project.ratePoints);
+  const paths = getClipPaths(clips, { tempoBpm, ratePoints }, tile, layout.clipHeight);
+  if (!paths.bodies) return null;
+
+  return (
+    <Svg width={TILE_WIDTH} height={layout.clipHeight} fill="none" strokeLinecap="round">
+      <Path d={paths.bodies} fill={color} fillOpacity={CLIP_FILL_OPACITY} />
+      {paths.crossfades !== '' && <Path d={paths.crossfades} fill={color} fillOpacity={0.13} />}
+      {paths.dots !== '' && <Path d={paths.dots} stroke={color} strokeWidth={DOT_SIZE} />}
+      {paths.lines !== '' && <Path d={paths.lines} stroke={color} strokeWidth={LINE_WIDTH} />}
+      {paths.fadeShades !== '' && (
+        <Path d={paths.fadeShades} fill={surfaceInset} fillOpacity={0.55} />
+      )}
+      {paths.fadeCurves !== '' && <Path d={paths.fadeCurves} stroke={color} strokeWidth={1.2} />}
+    </Svg>
+  );
+}

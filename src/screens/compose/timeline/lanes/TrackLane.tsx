@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+
+import { findClipIndexRange } from '@/domain/project/clipTiming';
+import { isTrackAudible } from '@/domain/project/mixing';
+import type { Clip } from '@/domain/project/types';
+import { useProject } from '@/store/compose/projectSession';
+import { getPaletteColor, useColors } from '@/theme/theme';
+
+import { type Tile, TILE_WIDTH } from '../drawing/tiles';
+import { CLIP_INSET } from '../layout';
+import { useTimeline } from '../timelineContext';
+import { ClipArtwork } from './ClipArtwork';
+import { ClipLabel, PinnedClipLabel } from './ClipLabel';
+
+/** A narrower clip gets a label, and with it an element for screen readers, by zooming in. */
+const MIN_LABELLED_WIDTH = 20;
+const SILENT_OPACITY = 0.35;
+const NO_CLIPS: readonly Clip[] = [];
+
+interface TrackLaneProps {
+  trackIndex: number;
+  tile: Tile;
+}
+
+/** Selects only what is drawn, so that a turn of a track's knob renders no lane. */
+function useLane({ trackIndex, tile }: TrackLaneProps) {
+  const { session, layout } = useTimeline();
+  const clips = useProject(session, ({ tracks }) => tracks[trackIndex]?.clips ?? NO_CLIPS);
+  const trackName = useProject(session, ({ tracks }) => tracks[trackIndex]?.name ?? '');
+  return {
+    clips,
+    clipsInTile: clips.slice(...findClipIndexRange(clips, tile)),
+    trackName,
+    frame: { top: trackIndex * layout.laneHeight, height: layout.laneHeight },
+  };
+}
+
+const isPinned = (clip: Clip, tile: Tile) => clip.lengthBeats * tile.pixelsPerBeat > TILE_WIDTH;
+
+/** One track within one tile. */
+export function TrackLane({ trackIndex, tile }: TrackLaneProps) {
+  const { session } = useTimeline();
+  const color = getPaletteColor(useColors(), trackIndex);
+  const { clips, clipsInTile, trackName, frame } = useLane({ trackIndex, tile });
+  const isAudible = useProject(session, ({ tracks }) => {
+    const track = tracks[trackIndex];
+    return track !== undefined && isTrackAudible(track, tracks);
+  });
+  if (clipsInTile.length === 0) return null;
+
+  const labelledClips = clipsInTile.filter(
+    (clip) =>
+      clip.startBeat >= tile.startBeat &&
+      clip.lengthBeats * tile.pixelsPerBeat >= MIN_LABELLED_WIDTH &&
+      !isPinned(clip, tile),
+  );
+  return (
+    <View style={[styles.lane, frame]}>
+      <View aria-hidden style={[styles.artwork, !isAudible && styles.silent]}>
+        <ClipArtwork clips={clips} tile={tile} color={color} />
+      </View>
+      {labelledClips.map((clip) => (
+        <ClipLabel key={clip.id} clip={clip} trackName={trackName} tile={tile} />
+      ))}
+    </View>
+  );
+}
+
+/** The labels of a track's wide clips. `tile` spans all mounted tiles. */
+export function PinnedLabels({ trackIndex, tile }: TrackLaneProps) {
+  const { clipsInTile, trackName, frame } = useLane({ trackIndex, tile });
+  return (
+    <View style={[styles.lane, frame]}>
+      {clipsInTile
+        .filter((clip) => isPinned(clip, tile))
+        .map((clip) => (
+          <PinnedClipLabel key={clip.id} clip={clip} trackName={trackName} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { position: 'absolute', left: 0, right: 0 },
+  artwork: { marginTop: CLIP_INSET },
+  silent: { opacity: SILENT_OPACITY },
+});
