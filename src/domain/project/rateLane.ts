@@ -1,6 +1,7 @@
 import { MAX_RATE_POINT_COUNT, MULTIPLIER_RANGE } from '@/constants/limits';
 
 import { clamp, roundToStep } from '../common/math';
+import { parseNumberInRange } from '../common/parse';
 import { fail, type Result, succeed } from '../common/result';
 import { quantizeBeat } from './clipTiming';
 import { getMaxBeat, LIMIT_MESSAGES } from './projectLimits';
@@ -17,6 +18,11 @@ export type RateValue = Omit<RatePoint, 'id'>;
 
 export function formatMultiplier(multiplier: number): string {
   return `×${multiplier.toFixed(2)}`;
+}
+
+/** Reads "1.5", "1,5", "×1.5" or "1.5x". */
+export function parseMultiplier(text: string): Result<number> {
+  return parseNumberInRange(text.replace(/^\s*[x×*]|[x×]\s*$/i, ''), MULTIPLIER_RANGE);
 }
 
 /** 1 before the first point, linear between points, and held after the last. */
@@ -80,4 +86,15 @@ export function moveRatePoint(project: Project, pointId: string, requested: Rate
 export function removeRatePoint(project: Project, pointId: string): Project {
   const ratePoints = project.ratePoints.filter(({ id }) => id !== pointId);
   return ratePoints.length === project.ratePoints.length ? project : { ...project, ratePoints };
+}
+
+/** Moves a point to a typed position, which may lie past its neighbours. */
+export function setRatePointBeat(
+  project: Project,
+  point: RatePoint,
+  beat: number,
+): Result<Project> {
+  const remainder = removeRatePoint(project, point.id);
+  if (remainder === project || beat === point.beat) return succeed(project);
+  return addRatePoint(remainder, { ...point, beat });
 }

@@ -1,12 +1,17 @@
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { BEATS_PER_BAR } from '@/constants/limits';
 import { clamp } from '@/domain/common/math';
+import { findClip } from '@/domain/project/clipEdits';
+import { getClipEndBeat } from '@/domain/project/mixing';
 import { convertBeatsToSeconds, convertSecondsToBeats } from '@/domain/project/time';
 import type { BeatRange, Project } from '@/domain/project/types';
 
 import type { CoreStores } from '../coreStores';
 import { createHistoryStore, type HistoryStore } from '../historyStore';
 import type { PlaybackSource } from '../playback/types';
+
+const DEFAULT_LOOP_BEATS = 2 * BEATS_PER_BAR;
 
 /** What the user has picked in an open project. It is neither saved nor undone. */
 export interface SelectionState {
@@ -30,6 +35,8 @@ export interface ProjectSession {
   getSource(): PlaybackSource;
   getPlayheadBeat(): number;
   seek(beat: number): void;
+  /** Loops the selected clip, or else the last range, or else a few bars from the playhead. */
+  toggleLoop(): void;
   /** Saved with the project, but not an undo step. */
   setFollowPlayhead(followPlayhead: boolean): void;
   dispose(): void;
@@ -81,6 +88,21 @@ export function createProjectSession(
     playback.getState().seek(sourceId, seconds);
   }
 
+  function toggleLoop() {
+    const present = getProject();
+    const { range, isLooping, selectedId } = selection.getState();
+    if (getLoop(range, isLooping, present.lengthBeats))
+      return selection.setState({ isLooping: false });
+
+    const clip = findClip(present, selectedId)?.clip;
+    const clipRange = clip && { startBeat: clip.startBeat, endBeat: getClipEndBeat(clip) };
+    const beat = Math.min(getPlayheadBeat(), Math.max(0, present.lengthBeats - BEATS_PER_BAR));
+    const startBeat = Math.floor(beat / BEATS_PER_BAR) * BEATS_PER_BAR;
+    const barRange = { startBeat, endBeat: startBeat + DEFAULT_LOOP_BEATS };
+    const lastRange = getLoop(range, true, present.lengthBeats);
+    selection.setState({ range: clipRange ?? lastRange ?? barRange, isLooping: true });
+  }
+
   history.subscribe(({ present }, { present: previous }) => {
     if (present === previous) return;
     // The engine counts seconds, but the playhead stays on its beat when the tempo changes.
@@ -106,6 +128,7 @@ export function createProjectSession(
     getSource,
     getPlayheadBeat: () => getPlayheadBeat(),
     seek,
+    toggleLoop,
     setFollowPlayhead(followPlayhead) {
       const applyValue = (version: Project) => ({ ...version, followPlayhead });
       history.setState(({ past, present, future }) => ({

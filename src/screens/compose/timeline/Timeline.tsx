@@ -51,7 +51,10 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
 
   const tileWindow = useTileWindow(viewport, viewWidth);
   const playheadBeat = usePlayhead(session, viewport, limits);
-  const selectedClip = location && { trackIndex: location.trackIndex, clipIndex: location.clipIndex };
+  const selectedClip = location && {
+    trackIndex: location.trackIndex,
+    clipIndex: location.clipIndex,
+  };
   const { gesture, dragState, dragTarget } = useTimelineGesture(timeline, limits, selectedClip);
   useAutoReveal(timeline, limits, selectedItem, dragTarget !== null);
 
@@ -94,7 +97,10 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
             {dragTarget && <DragReadout draft={dragState.draft} />}
           </View>
         </GestureDetector>
-        <EmptyProjectHint session={session} left={layout.headerWidth} top={RULER_HEIGHT} />
+        <EmptyProjectHint
+          session={session}
+          frame={{ left: layout.headerWidth, top: RULER_HEIGHT, height: layout.laneHeight }}
+        />
         {!dragTarget && (
           <SelectionBar session={session} selectedItem={selectedItem} clipActions={clipActions} />
         )}

@@ -40,7 +40,10 @@ export function usePlayhead(
     const seconds = playingSeconds.get();
     if (seconds === null) return;
     const { lengthBeats, viewWidth } = limits;
-    const beat = Math.min(wrapIntoLoop(convertSecondsToBeats(seconds, tempoBpm), loop), lengthBeats);
+    const beat = Math.min(
+      wrapIntoLoop(convertSecondsToBeats(seconds, tempoBpm), loop),
+      lengthBeats,
+    );
     playheadBeat.set(beat);
     if (!isFollowing || Date.now() < viewport.followResumeMs.get()) return;
 

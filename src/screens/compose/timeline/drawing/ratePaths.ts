@@ -31,7 +31,7 @@ export function getRatePaths(points: readonly RateValue[], tile: Tile, height: n
   let markers = '';
   let lastMarkerCell = NaN;
   let index = findPartitionIndex(points, (point) => point.beat > firstBeat);
-  for (let beat = firstBeat; beat < tile.endBeat + OVERLAP / pixelsPerBeat; ) {
+  for (let beat = firstBeat; beat < tile.endBeat + OVERLAP / pixelsPerBeat;) {
     beat += stepBeats;
     for (let point = points[index]; point && point.beat <= beat; point = points[++index]) {
       if (index === 0) line += `L${getVertex(point.beat, 1)}`;

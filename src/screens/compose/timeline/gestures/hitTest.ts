@@ -86,7 +86,8 @@ export function findRatePointTarget(scene: Scene, beat: number, y: number): Drag
   for (let pointIndex = firstIndex; ; pointIndex++) {
     const point = geometry.ratePoints[pointIndex];
     if (!point || point.beat > beat + reachBeats) return target;
-    const offsetY = layout.rateLaneTop + getMultiplierY(point.multiplier, layout.rateLaneHeight) - y;
+    const offsetY =
+      layout.rateLaneTop + getMultiplierY(point.multiplier, layout.rateLaneHeight) - y;
     const distance = Math.hypot((point.beat - beat) * pixelsPerBeat, offsetY);
     if (Math.abs(offsetY) <= REACH && distance < nearestDistance) {
       nearestDistance = distance;
@@ -117,7 +118,8 @@ export function findDragTarget(
   const { beat, y } = point;
   if (y === null) return getRangeTarget(scene, beat, loop);
 
-  const clip = selectedClip && scene.geometry.tracks[selectedClip.trackIndex]?.[selectedClip.clipIndex];
+  const clip =
+    selectedClip && scene.geometry.tracks[selectedClip.trackIndex]?.[selectedClip.clipIndex];
   if (selectedClip && clip) {
     const { trackIndex, clipIndex } = selectedClip;
     const clipTop = trackIndex * scene.layout.laneHeight + CLIP_INSET;

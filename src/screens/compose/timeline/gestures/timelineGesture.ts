@@ -69,7 +69,11 @@ function createPan({ controller, touch, selectedClip, loop }: TimelineGestureOpt
     .averageTouches(true)
     .onBegin(({ x, y }) => {
       'worklet';
-      touch.set({ start: { x, y }, mode: 'undecided', isBraking: Date.now() < viewport.coastEndMs.get() });
+      touch.set({
+        start: { x, y },
+        mode: 'undecided',
+        isBraking: Date.now() < viewport.coastEndMs.get(),
+      });
       viewport.coastEndMs.set(0);
       viewport.followResumeMs.set(Infinity);
       cancelAnimation(viewport.scrollBeat);

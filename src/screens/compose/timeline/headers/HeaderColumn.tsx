@@ -42,8 +42,18 @@ export function HeaderColumn({ limits, playheadBeat }: HeaderColumnProps) {
   return (
     <View style={{ width: layout.headerWidth }}>
       <View style={styles.corner}>
-        <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoom(1 / ZOOM_STEP)} {...buttonProps} />
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoom(ZOOM_STEP)} {...buttonProps} />
+        <IconButton
+          icon={ZoomOut}
+          label="Zoom out"
+          onPress={() => zoom(1 / ZOOM_STEP)}
+          {...buttonProps}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label="Zoom in"
+          onPress={() => zoom(ZOOM_STEP)}
+          {...buttonProps}
+        />
       </View>
       <GestureDetector gesture={createHeaderGesture(viewport, limits)}>
         <View collapsable={false} style={styles.headers}>

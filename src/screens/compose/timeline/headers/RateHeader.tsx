@@ -43,7 +43,13 @@ function MultiplierReadout({ playheadBeat }: RateHeaderProps) {
     return roundToStep(getMultiplier(points, playheadBeat.get()), 0.01);
   }, 1);
   return (
-    <AppText testID="rate-readout" variant="title" color="accentText" isNumeric maxFontSizeMultiplier={1.15}>
+    <AppText
+      testID="rate-readout"
+      variant="title"
+      color="accentText"
+      isNumeric
+      maxFontSizeMultiplier={1.15}
+    >
       {formatMultiplier(multiplier)}
     </AppText>
   );

@@ -110,7 +110,13 @@ function MixSwitch({ letter, label, value, onChange }: MixSwitchProps) {
   }
 
   return (
-    <Touchable role="switch" label={label} isActive={value} onPress={toggleValue} style={styles.target}>
+    <Touchable
+      role="switch"
+      label={label}
+      isActive={value}
+      onPress={toggleValue}
+      style={styles.target}
+    >
       <View style={[styles.key, value && (isMute ? styles.muted : styles.soloed)]}>
         <AppText variant="label" color={value ? activeColor : 'textSecondary'} isCompact>
           {letter}
@@ -137,7 +143,12 @@ const useStyles = createThemedStyles((colors) => ({
   narrowKnobs: { top: NAME_HEIGHT, left: CONTROLS_LEFT },
   wideKnobs: { right: 6, gap: 2 },
   switches: { left: CONTROLS_LEFT },
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, paddingHorizontal: 4, paddingVertical: 7 },
+  target: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    paddingHorizontal: 4,
+    paddingVertical: 7,
+  },
   key: {
     flex: 1,
     alignItems: 'center',

@@ -78,7 +78,13 @@ function EndShade({ tile }: { tile: Tile }) {
 const useStyles = createThemedStyles((colors) => ({
   // A stacking context of its own keeps the tiles' negative z-indices above the background.
   tiles: { ...StyleSheet.absoluteFill, zIndex: 0 },
-  separator: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
+  separator: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.divider,
+  },
   gridLine: {
     position: 'absolute',
     top: 0,

@@ -74,7 +74,8 @@ function RatePointElement({ point, tile }: { point: RatePoint; tile: Tile }) {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityTap={() => actions.promptForMultiplier(point)}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-        if (actionName === 'remove' || actionName === 'promptForPosition') actions[actionName](point);
+        if (actionName === 'remove' || actionName === 'promptForPosition')
+          actions[actionName](point);
         else actions.promptForMultiplier(point);
       }}
       style={[styles.point, position]}

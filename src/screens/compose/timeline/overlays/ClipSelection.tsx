@@ -97,7 +97,12 @@ function Outline({ frame, color }: { frame: SharedFrame; color: string | null })
         stroke={textPrimary}
         strokeWidth={1.5}
       />
-      <AnimatedPath animatedProps={fadeProps} fill="none" stroke={color ?? 'none'} strokeWidth={2} />
+      <AnimatedPath
+        animatedProps={fadeProps}
+        fill="none"
+        stroke={color ?? 'none'}
+        strokeWidth={2}
+      />
     </Svg>
   );
 }
@@ -113,7 +118,10 @@ function Handle({ handle, frame }: { handle: ClipHandle; frame: SharedFrame }) {
       ? [styles.trimHandle, { top: (layout.laneHeight - TRIM_HANDLE.height) / 2 }]
       : styles.fadeHandle;
   return (
-    <Animated.View testID={`clip-handle-${handle}`} style={[styles.handle, shapeStyle, positionStyle]} />
+    <Animated.View
+      testID={`clip-handle-${handle}`}
+      style={[styles.handle, shapeStyle, positionStyle]}
+    />
   );
 }
 

@@ -1,0 +1,131 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { SegmentedControl, type SegmentOption } from '@/components/controls/SegmentedControl';
+import { Divider } from '@/components/layout/Divider';
+import { LibraryRow } from '@/components/library/LibraryRow';
+import { succeed } from '@/domain/common/result';
+import { FACTORY_PRESETS } from '@/domain/patch/factoryPresets';
+import type { Patch } from '@/domain/patch/types';
+import { createClip, insertClip } from '@/domain/project/clipEdits';
+import { formatBarAndBeat } from '@/domain/project/time';
+import { addTrack } from '@/domain/project/trackEdits';
+import { Sheet } from '@/modals/Sheet';
+import { type ProjectSession, useProject, useSelection } from '@/store/compose/projectSession';
+import { useLab } from '@/store/lab';
+import { useLibrary } from '@/store/libraryStore';
+import { useSettings } from '@/store/settingsStore';
+
+import { TrackChips } from './TrackChips';
+import { useProjectEdit } from './useProjectEdit';
+
+type Section = 'savedClip' | 'preset' | 'factory';
+
+const SECTION_OPTIONS: SegmentOption<Section>[] = [
+  { value: 'savedClip', label: 'Saved clips' },
+  { value: 'preset', label: 'My presets' },
+  { value: 'factory', label: 'Factory' },
+];
+
+const EMPTY_MESSAGES = {
+  savedClip: 'No saved clips yet. Tap Save as clip in the Lab to keep a sound here.',
+  preset: 'No presets yet. Tap Save preset in the Lab to keep a sound here.',
+};
+
+export function ClipPickerSheet({ session }: { session: ProjectSession }) {
+  const isOpen = useSelection(session, (state) => state.isClipPickerOpen);
+  const close = () => session.selection.setState({ isClipPickerOpen: false });
+  return (
+    <Sheet isOpen={isOpen} title="Add a clip" icon={Plus} isTall onClose={close}>
+      <ClipPicker session={session} />
+    </Sheet>
+  );
+}
+
+function ClipPicker({ session }: { session: ProjectSession }) {
+  const applyEdit = useProjectEdit(session);
+  const labPatch = useStore(useLab().history, (state) => state.present);
+  const hasSavedClips = useLibrary((state) => state.patches.savedClip.length > 0);
+  const [section, setSection] = useState<Section>(hasSavedClips ? 'savedClip' : 'factory');
+  const kind = section === 'factory' ? undefined : section;
+  const patches = useLibrary((state) => (kind ? state.patches[kind] : FACTORY_PRESETS));
+  const isSnapEnabled = useSettings((settings) => settings.isSnapEnabled);
+  const [playheadBeat] = useState(session.getPlayheadBeat);
+  const startBeat = isSnapEnabled ? Math.round(playheadBeat) : playheadBeat;
+
+  const tracks = useProject(session, (project) => project.tracks);
+  const activeTrackId = useSelection(session, (state) => state.activeTrackId);
+  const trackIndex = Math.max(
+    0,
+    tracks.findIndex(({ id }) => id === activeTrackId),
+  );
+
+  function insertPatch(patch: Patch) {
+    // A repeated tap finds the picker closed.
+    if (!session.selection.getState().isClipPickerOpen) return;
+    const clip = createClip(session.getProject(), patch, startBeat);
+    const isInserted = applyEdit((project) => {
+      const prepared = project.tracks.length > 0 ? succeed(project) : addTrack(project);
+      if (!prepared.ok) return prepared;
+      return insertClip(prepared.value, prepared.value.tracks[trackIndex]?.id ?? '', clip);
+    });
+    if (isInserted) session.selection.setState({ selectedId: clip.id, isClipPickerOpen: false });
+  }
+
+  return (
+    <>
+      <View>
+        <Caption
+          text={`From ${formatBarAndBeat(startBeat).toLowerCase()}, on ${tracks.length > 0 ? 'track' : 'a new track'}`}
+        />
+        <TrackChips
+          tracks={tracks}
+          selectedIndex={trackIndex}
+          onSelect={({ id }) => session.selection.setState({ activeTrackId: id })}
+        />
+      </View>
+      <Divider />
+      <View>
+        <Caption text="In the Lab now" />
+        <LibraryRow
+          patch={labPatch}
+          actionName="Insert the Lab’s"
+          onPress={() => insertPatch(labPatch)}
+        />
+      </View>
+      <SegmentedControl
+        label="Clip source"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={setSection}
+      />
+      {kind && patches.length === 0 && (
+        <AppText variant="detail" color="textSecondary" isCentered>
+          {EMPTY_MESSAGES[kind]}
+        </AppText>
+      )}
+      <View>
+        {patches.map((patch) => (
+          <LibraryRow
+            key={patch.id}
+            patch={patch}
+            kind={kind}
+            actionName="Insert"
+            onPress={() => insertPatch(patch)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function Caption({ text }: { text: string }) {
+  return (
+    <AppText variant="detail" color="textSecondary">
+      {text}
+    </AppText>
+  );
+}
