@@ -51,12 +51,15 @@ export class WasmExporter {
     return handle;
   }
 
-  readExport(handle: number, capacity: number): Uint8Array {
+  /** With `target`, of `capacity` bytes or more, returns a view of it instead of a new array. */
+  readExport(handle: number, capacity: number, target?: Uint8Array): Uint8Array {
     const job = this.jobsByHandle.get(handle);
     if (job === undefined) throw new Error(`No export job has the handle ${handle}.`);
     return this.wasm.withAllocation(capacity, (bytes) => {
       const byteCount = this.wasm.exports.pulse_export_read(job, bytes, capacity);
-      return this.wasm.getBytes(bytes, byteCount).slice();
+      const chunk = target?.subarray(0, byteCount) ?? new Uint8Array(byteCount);
+      chunk.set(this.wasm.getBytes(bytes, byteCount));
+      return chunk;
     });
   }
 
