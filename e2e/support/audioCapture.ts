@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { MonoAudio } from '../../test/support/audioAnalysis';
+import { expect, type Page } from '@playwright/test';
+
+import { measurePeakDb, measurePitchHz, type MonoAudio } from '../../test/support/audioAnalysis';
 
 /** `samples` is the mean of the two channels. */
 export interface Recording extends MonoAudio {
@@ -23,6 +25,9 @@ declare global {
     recorder: { node: AudioWorkletNode; chunks: RecordedChunk[] };
   }
 }
+
+const MEASUREMENT_SECONDS = 0.6;
+const SILENCE_DB = -80;
 
 const RECORDER_SOURCE = `
 registerProcessor(PROCESSOR_NAME, class extends AudioWorkletProcessor {
@@ -106,6 +111,19 @@ export class AudioCapture {
       durationSeconds,
       { polling: 20 },
     );
+  }
+
+  /** Waits until the output is a steady tone within 0.5 Hz of `frequencyHz`. */
+  async expectPitchHz(frequencyHz: number): Promise<void> {
+    await expect
+      .poll(async () => measurePitchHz(await this.record(MEASUREMENT_SECONDS)))
+      .toBeCloseTo(frequencyHz, 0);
+  }
+
+  /** Waits until the output is closed, or open and silent. */
+  async expectSilence(): Promise<void> {
+    const recordBriefly = () => this.recordDuring(() => sleep(MEASUREMENT_SECONDS * 1000));
+    await expect.poll(async () => measurePeakDb(await recordBriefly())).toBeLessThan(SILENCE_DB);
   }
 
   async isOutputOpen(): Promise<boolean> {

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AudioCapture, installOutputProbe } from './audioCapture';
 import { openApp } from './device';
+import { LabPage } from './LabPage';
 import { installRenderCounter } from './renderCounter';
 import { Touch } from './touch';
 
@@ -12,6 +13,7 @@ interface Fixtures {
   expectedErrorPattern: RegExp | undefined;
   touch: Touch;
   audio: AudioCapture;
+  lab: LabPage;
 }
 
 /**
@@ -50,4 +52,5 @@ export const test = baseTest.extend<Fixtures>({
 
   touch: async ({ page, context }, use) => use(new Touch(await context.newCDPSession(page))),
   audio: async ({ page }, use) => use(new AudioCapture(page)),
+  lab: async ({ page, touch }, use) => use(new LabPage(page, touch)),
 });

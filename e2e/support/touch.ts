@@ -25,6 +25,7 @@ export interface DragOptions {
 
 const TAP_DURATION_MS = 40;
 const LONG_PRESS_DURATION_MS = 700;
+const RESTING_FRAME_COUNT = 6;
 
 /** Returns the point at the given fractions of the element's width and height. */
 export async function getPointIn(locator: Locator, xRatio = 0.5, yRatio = 0.5): Promise<Point> {
@@ -33,8 +34,22 @@ export async function getPointIn(locator: Locator, xRatio = 0.5, yRatio = 0.5): 
   return { x: box.x + box.width * xRatio, y: box.y + box.height * yRatio };
 }
 
+/** A sheet is laid out a few frames before it starts to slide in, so two equal frames are too few. */
+async function waitUntilAtRest(locator: Locator): Promise<void> {
+  await locator.evaluate(async (element, requiredFrameCount) => {
+    let previousBox = '';
+    for (let restingFrameCount = 0; restingFrameCount < requiredFrameCount;) {
+      await new Promise(requestAnimationFrame);
+      const box = JSON.stringify(element.getBoundingClientRect());
+      restingFrameCount = box === previousBox ? restingFrameCount + 1 : 0;
+      previousBox = box;
+    }
+  }, RESTING_FRAME_COUNT);
+}
+
 async function resolveStartPoint(target: TouchTarget): Promise<Point> {
   if ('x' in target) return target;
+  await waitUntilAtRest(target);
   await target.scrollIntoViewIfNeeded();
   return getPointIn(target);
 }

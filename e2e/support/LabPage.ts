@@ -1,0 +1,103 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { getRatePosition } from '@/domain/music/rateScale';
+
+import type { Point, Touch } from './touch';
+
+export const MAJOR_RATIOS = ['4 / 4', '5 / 4', '6 / 4'];
+
+/** The distance from the rate control's edge to the end of its scale. */
+const RATE_TRACK_INSET = 9;
+
+/** The Lab's controls, and the touch sequences that several tests need. */
+export class LabPage {
+  readonly readout: Locator;
+  readonly rateSlider: Locator;
+  readonly strips: Locator;
+  readonly ratios: Locator;
+
+  constructor(
+    private readonly page: Page,
+    private readonly touch: Touch,
+  ) {
+    this.readout = page.getByTestId('rate-readout');
+    this.rateSlider = this.getSlider('Base rate');
+    this.strips = page.getByTestId(/^voice-strip-/);
+    this.ratios = this.strips.getByLabel('ratio');
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getSlider(name: string): Locator {
+    return this.page.getByRole('slider', { name, exact: true });
+  }
+
+  getOption(name: string): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  async tapButton(name: string | RegExp): Promise<void> {
+    await this.touch.tap(this.getButton(name));
+  }
+
+  async selectOption(name: string): Promise<void> {
+    await this.touch.tap(this.getOption(name));
+    await expect(this.getOption(name)).toBeChecked();
+  }
+
+  async play(): Promise<void> {
+    await this.tapButton('Play');
+    await expect(this.getButton('Stop')).toBeVisible();
+  }
+
+  /** Types into the open prompt and taps its submit button. */
+  async submitPrompt(text: string, submitTitle = 'Set'): Promise<void> {
+    await this.page.getByRole('dialog').getByRole('textbox').fill(text);
+    await this.tapButton(submitTitle);
+  }
+
+  async waitForSheetsToClose(): Promise<void> {
+    await expect(this.page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  }
+
+  async typeRate(text: string): Promise<void> {
+    await this.touch.tap(this.readout);
+    await this.submitPrompt(text);
+    await this.waitForSheetsToClose();
+  }
+
+  async dragRate(fromHz: number, toHz: number): Promise<void> {
+    const from = await this.getRatePoint(fromHz);
+    await this.touch.drag({ from, to: await this.getRatePoint(toHz) });
+  }
+
+  async getRatePoint(rateHz: number): Promise<Point> {
+    await this.rateSlider.scrollIntoViewIfNeeded();
+    const box = await this.rateSlider.boundingBox();
+    if (!box) throw new Error('The rate control is not visible.');
+    const trackLength = box.width - 2 * RATE_TRACK_INSET;
+    const x = box.x + RATE_TRACK_INSET + getRatePosition(rateHz) * trackLength;
+    return { x, y: box.y + box.height / 2 };
+  }
+
+  async readRateHz(): Promise<number> {
+    return parseFloat(await this.readout.innerText());
+  }
+
+  async addVoicesUpTo(voiceCount: number): Promise<void> {
+    await expect(this.strips.first()).toBeVisible();
+    for (let count = await this.strips.count(); count < voiceCount; count++) {
+      await this.tapButton('Add voice');
+      await expect(this.strips).toHaveCount(count + 1);
+    }
+  }
+
+  async loadPreset(name: string, group?: string): Promise<void> {
+    await this.tapButton('Presets');
+    if (group) await this.selectOption(group);
+    await this.tapButton(`Load ${name}`);
+    await this.waitForSheetsToClose();
+  }
+}
