@@ -1,4 +1,4 @@
-// Used only by scripts/servePreview.ts. The development server uses the root configuration.
+// Used only for the production export. The development server uses the root configuration.
 
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
