@@ -32,7 +32,7 @@ function findSpaceProblem(
   if (freeBytes >= requiredBytes) return null;
   return {
     title: 'Not enough storage',
-    message: `This export needs ${formatBytes(requiredBytes)}. Free up ${formatBytes(requiredBytes - freeBytes)} and try again.`,
+    message: `This export needs ${formatBytes(requiredBytes)}.\nFree up ${formatBytes(requiredBytes - freeBytes)} and try again.`,
   };
 }
 

@@ -96,7 +96,7 @@ describe('storage', () => {
     storage.conditions.capacityBytes = 1_000_000;
     expect((await runExport()).problem).toEqual({
       title: 'Not enough storage',
-      message: 'This export needs 2.9 MB. Free up 1.9 MB and try again.',
+      message: 'This export needs 2.9 MB.\nFree up 1.9 MB and try again.',
     });
     expect(module.calls).toEqual([]);
   });

@@ -40,7 +40,8 @@ export function decodeOmissions(bytes: Uint8Array): Omission[] {
 /** "Drone • Bar 5, beat 1 • 2/2, 3/2". */
 function describeVoices(track: Track, clip: Clip, voiceIndices: readonly number[]): string {
   const voices = clip.patch.voices.filter((_, index) => voiceIndices.includes(index));
-  const ratios = voices.map(formatRatio).join(', ');
+  const isWholeChord = voices.length > 2 && voices.length === clip.patch.voices.length;
+  const ratios = isWholeChord ? `all ${voices.length} voices` : voices.map(formatRatio).join(', ');
   return `${track.name} • ${formatBarAndBeat(clip.startBeat)} • ${ratios}`;
 }
 

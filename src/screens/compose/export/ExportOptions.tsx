@@ -8,6 +8,7 @@ import { SettingRow } from '@/components/layout/SettingRow';
 import { SPACING } from '@/constants/tokens';
 import { getExportRange } from '@/export/exportRange';
 import { type ExportFormat, type ExportRequest, SAMPLE_RATES } from '@/export/types';
+import { COMPACT_MAX_FONT_SCALE, useFontScale } from '@/theme/fontScale';
 
 import { type ExportChoices, formatRange } from './exportChoices';
 import { RangePreview } from './RangePreview';
@@ -42,6 +43,9 @@ interface ExportOptionsProps {
 
 export function ExportOptions({ request, hasSelection, isLocked, onChange }: ExportOptionsProps) {
   const { project, format, range } = request;
+  const hasClips = project.tracks.some((track) => track.clips.length > 0);
+  const flexBasis = CONTROL_WIDTH * Math.min(useFontScale(), COMPACT_MAX_FONT_SCALE);
+  const controlStyle = { flexBasis, flexGrow: 1, flexShrink: 1 };
   return (
     <View aria-hidden={isLocked} style={[styles.options, isLocked && styles.locked]}>
       <SegmentedControl
@@ -57,7 +61,7 @@ export function ExportOptions({ request, hasSelection, isLocked, onChange }: Exp
             options={SAMPLE_RATE_OPTIONS}
             value={request.sampleRate}
             onChange={(sampleRate) => onChange({ sampleRate })}
-            style={styles.control}
+            style={controlStyle}
           />
         </SettingRow>
       )}
@@ -69,7 +73,7 @@ export function ExportOptions({ request, hasSelection, isLocked, onChange }: Exp
               options={MIDI_MODE_OPTIONS}
               value={request.midiMode}
               onChange={(midiMode) => onChange({ midiMode })}
-              style={styles.control}
+              style={controlStyle}
             />
           </SettingRow>
           <AppText variant="caption" color="textSecondary">
@@ -95,11 +99,14 @@ export function ExportOptions({ request, hasSelection, isLocked, onChange }: Exp
                 ]}
                 value={range ? 'selection' : 'project'}
                 onChange={(scope) => onChange({ scope })}
-                style={styles.control}
+                style={controlStyle}
               />
             </SettingRow>
-            {project.tracks.some((track) => track.clips.length > 0) && (
-              <RangePreview project={project} range={range} />
+            {hasClips && <RangePreview project={project} range={range} />}
+            {hasClips && !hasSelection && (
+              <AppText variant="caption" color="textSecondary">
+                To export a part, first select it with Loop.
+              </AppText>
             )}
           </View>
         </>
@@ -112,5 +119,4 @@ const styles = StyleSheet.create({
   options: { gap: SPACING.screen },
   locked: { opacity: LOCKED_OPACITY, pointerEvents: 'none' },
   group: { gap: SPACING.gap },
-  control: { width: CONTROL_WIDTH, maxWidth: '100%' },
 });
