@@ -103,12 +103,12 @@ test('the loop is exported at the chosen sample rate, in time and in tune', asyn
   await openExportSheet(page);
   await chooseOption(page, '44.1 kHz');
   await chooseOption(page, 'Selection');
-  await expect(getExportSheet(page)).toContainText('Bars 1–4');
+  await expect(getExportSheet(page)).toContainText('Bars 1–2');
 
   const samples = Float32Array.from(
     new WaveFile((await exportAndShare(page)).bytes).getSamples()[0],
   );
-  expect(samples).toHaveLength(8 * 44_100);
+  expect(samples).toHaveLength(4 * 44_100);
   expect(measurePitchHz({ samples, sampleRate: 44_100 })).toBeCloseTo(220, 1);
 });
 
