@@ -1,13 +1,11 @@
 import { emulateFontScale } from '../support';
-import { LearnPage } from '../support/learn';
+import { learnFixture } from '../support/learn';
 import { test as baseTest } from './fixtures';
 
 /** No example of the third module has one of these answers. */
 const WRONG_ANSWER = /^(2 against 1|An octave: the notes blend)$/;
 
-const test = baseTest.extend<{ learn: LearnPage }>({
-  learn: ({ page, touch, audio }, use) => use(new LearnPage(page, touch, audio)),
-});
+const test = baseTest.extend(learnFixture);
 
 test('lesson and quiz', async ({ learn, saveScreenshot }) => {
   await learn.openModule(3);

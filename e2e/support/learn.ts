@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Fixtures, type Page } from '@playwright/test';
 
 import { findOnsetTimes, measurePitchHz } from '../../test/support/audioAnalysis';
 import type { AudioCapture } from './audioCapture';
@@ -9,7 +9,7 @@ const LISTENING_SECONDS = 3;
 const MAX_STEADY_ONSET_COUNT = 4 * LISTENING_SECONDS + 1;
 
 /** Uses the Learn tab by touch, as a student does. */
-export class LearnPage {
+class LearnPage {
   constructor(
     private readonly page: Page,
     private readonly touch: Touch,
@@ -67,3 +67,12 @@ export class LearnPage {
     }
   }
 }
+
+/** Pass to `test.extend`. */
+export const learnFixture: Fixtures<
+  { learn: LearnPage },
+  object,
+  { page: Page; touch: Touch; audio: AudioCapture }
+> = {
+  learn: ({ page, touch, audio }, use) => use(new LearnPage(page, touch, audio)),
+};

@@ -34,7 +34,7 @@ function defineRatio(fastCount: number, slowCount: number, reason: string): Prac
 export const SKILL_DEFINITIONS: Record<Skill, SkillDefinition> = {
   ratio: {
     title: 'Ratios',
-    description: 'Count two pulses against each other',
+    description: 'Count one pulse against another',
     artworkNumerators: [2, 3],
     question: 'Which ratio?',
     items: [
@@ -48,7 +48,7 @@ export const SKILL_DEFINITIONS: Record<Skill, SkillDefinition> = {
   },
   interval: {
     title: 'Intervals',
-    description: 'Name the distance between two notes',
+    description: 'Name the gap between two notes',
     artworkNumerators: [4, 5],
     question: 'Which interval?',
     items: [

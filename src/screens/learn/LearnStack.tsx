@@ -10,9 +10,12 @@ import type { LearnStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<LearnStackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back by default, which would take a drag from a rate slider. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function LearnStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Course" component={CourseScreen} />
       <Stack.Screen name="Module" component={ModuleScreen} />
       <Stack.Screen name="Quiz" component={QuizScreen} />

@@ -1,4 +1,7 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import type { Skill } from '@/domain/learn/types';
 
@@ -11,6 +14,8 @@ export type LearnStackParamList = {
   SkillPractice: { skill: Skill };
   Threshold: undefined;
 };
+
+export type LearnNavigation = NativeStackNavigationProp<LearnStackParamList>;
 
 export type LearnScreenProps<Name extends keyof LearnStackParamList> = NativeStackScreenProps<
   LearnStackParamList,

@@ -14,6 +14,7 @@ import { useLearn } from '@/store/learn/learnStore';
 import { useFontScale } from '@/theme/fontScale';
 
 import { ProgressRow, ScoreLine } from '../common/ProgressRow';
+import { PracticeList } from '../practice/PracticeList';
 import type { LearnScreenProps } from '../routes';
 import { ModuleView } from './ModuleView';
 
@@ -26,6 +27,7 @@ export function CourseScreen({ navigation, route }: LearnScreenProps<'Course'>) 
   const [{ width, height }, onLayout] = useContainerSize();
   const results = useLearn((state) => state.quizResults);
   const [firstUnfinishedModule] = useState(getUnfinishedModules(results)[0] ?? LEARN_MODULES[0]);
+  // Titles may wrap, so the list widens by less than the text grows.
   const listWidth = LIST_WIDTH * Math.sqrt(useFontScale());
   const isSplit = width >= listWidth + MIN_MODULE_WIDTH && height >= MIN_SPLIT_HEIGHT;
   const selectedModule = route.params ? getModule(route.params.moduleId) : firstUnfinishedModule;
@@ -58,6 +60,7 @@ export function CourseScreen({ navigation, route }: LearnScreenProps<'Course'>) 
                 onPress={() => openModule(module.id)}
               />
             ))}
+            {isSplit && <PracticeList />}
           </ScrollColumn>
         </View>
       )}

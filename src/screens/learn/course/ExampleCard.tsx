@@ -18,9 +18,11 @@ interface ExampleCardProps {
   player: LearnPlayer;
   sound: LearnSound;
   caption: string;
+  /** False gives its width to the text. */
+  hasArtwork: boolean;
 }
 
-export function ExampleCard({ player, sound, caption }: ExampleCardProps) {
+export function ExampleCard({ player, sound, caption, hasArtwork }: ExampleCardProps) {
   const { title, patch } = sound;
   const styles = useStyles();
   const lab = useLab();
@@ -36,7 +38,9 @@ export function ExampleCard({ player, sound, caption }: ExampleCardProps) {
 
   return (
     <View style={[styles.card, isPlaying && styles.playing]}>
-      <RingThumbnail voices={patch.voices} baseRateHz={patch.baseRateHz} size={ARTWORK_SIZE} />
+      {hasArtwork && (
+        <RingThumbnail voices={patch.voices} baseRateHz={patch.baseRateHz} size={ARTWORK_SIZE} />
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -64,8 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap + 2,
-    paddingLeft: SPACING.gap,
-    paddingRight: SPACING.screen,
+    paddingHorizontal: SPACING.gap + 2,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.surface,

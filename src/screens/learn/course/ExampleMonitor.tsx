@@ -14,13 +14,13 @@ import { createThemedStyles } from '@/theme/theme';
 import { PlayerRings } from '../common/PlayerRings';
 
 const SIDE_WIDTH_FRACTION = 0.4;
-/** The rate control with its readout, and the padding around the rings. */
-const CONTROLS_HEIGHT = 164;
+/** The rate control with its readout at the largest text size, and the padding around the rings. */
+const CONTROLS_HEIGHT = 190;
 const MIN_CONTROLS_WIDTH = 170;
 const RING_SIZE_RANGE = { min: 84, max: 300 };
 /** Above the lesson, the rings take at most this much of the height. */
 const RING_HEIGHT_FRACTION = 0.24;
-const MIN_RING_SIZE_WITH_TITLE = 120;
+const MIN_RING_SIZE_WITH_TITLE = 132;
 
 interface ExampleMonitorProps {
   player: LearnPlayer;
@@ -70,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.gap,
     marginLeft: SPACING.screen,
+    marginBottom: SPACING.gap,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
@@ -79,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.xs,
     paddingRight: SPACING.screen,
   },
-  side: { alignSelf: 'flex-start', padding: SPACING.screen },
+  side: { justifyContent: 'center', padding: SPACING.screen },
   controlsBeside: { flex: 1, gap: 2 },
   controlsBelow: { alignSelf: 'stretch', gap: 2 },
 }));

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
 import { SPACING } from '@/constants/tokens';
@@ -10,6 +11,7 @@ import { LEARN_MODULES } from '@/domain/learn/modules';
 import type { Example, LearnModule } from '@/domain/learn/types';
 import { useContainerSize } from '@/hooks/useContainerSize';
 import type { LearnSound } from '@/store/learn/learnPlayer';
+import { COMPACT_MAX_FONT_SCALE, useFontScale } from '@/theme/fontScale';
 
 import { useLearnPlayer } from '../common/useLearnPlayer';
 import { ExampleCard } from './ExampleCard';
@@ -35,6 +37,7 @@ export function ModuleView({ module, onBack, onStartQuiz }: ModuleViewProps) {
   const [size, onLayout] = useContainerSize();
   const player = useLearnPlayer(getExampleSound(module, module.examples[0]));
   const hasTwoColumns = size.width >= MIN_TWO_COLUMN_WIDTH;
+  const hasLargeText = useFontScale() > COMPACT_MAX_FONT_SCALE;
 
   return (
     <View style={styles.fill}>
@@ -43,14 +46,24 @@ export function ModuleView({ module, onBack, onStartQuiz }: ModuleViewProps) {
         subtitle={`Module ${module.order} of ${LEARN_MODULES.length}`}
         onBack={onBack}
       >
-        <Button title="Quiz" icon={Ear} variant="plain" onPress={onStartQuiz} style={styles.quiz} />
+        {hasLargeText ? (
+          <IconButton icon={Ear} label="Quiz" color="accentText" onPress={onStartQuiz} />
+        ) : (
+          <Button
+            title="Quiz"
+            icon={Ear}
+            variant="plain"
+            onPress={onStartQuiz}
+            style={styles.quiz}
+          />
+        )}
       </ScreenHeader>
       <View onLayout={onLayout} style={[styles.fill, hasTwoColumns && styles.columns]}>
         {size.width > 0 && (
           <>
             <ExampleMonitor player={player} containerSize={size} isBesideLesson={hasTwoColumns} />
             <View style={styles.fill}>
-              <ScrollColumn contentStyle={[styles.lesson, !hasTwoColumns && styles.underMonitor]}>
+              <ScrollColumn contentStyle={styles.lesson}>
                 <LessonParagraph text={module.introduction} />
                 {module.examples.map((example) => (
                   <Fragment key={example.id}>
@@ -59,6 +72,7 @@ export function ModuleView({ module, onBack, onStartQuiz }: ModuleViewProps) {
                       player={player}
                       sound={getExampleSound(module, example)}
                       caption={example.caption}
+                      hasArtwork={!hasLargeText}
                     />
                   </Fragment>
                 ))}
@@ -77,6 +91,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
   quiz: { paddingHorizontal: SPACING.screen },
-  lesson: { gap: SPACING.card },
-  underMonitor: { paddingTop: SPACING.screen },
+  lesson: { gap: SPACING.card, paddingTop: SPACING.xs },
 });

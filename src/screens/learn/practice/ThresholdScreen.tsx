@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
-import { SPACING } from '@/constants/tokens';
+import { RADIUS, SPACING } from '@/constants/tokens';
 import { clamp } from '@/domain/common/math';
 import {
   createSteadyPatch,
@@ -19,6 +20,7 @@ import { useContainerSize } from '@/hooks/useContainerSize';
 import { isPlayingPatch, type LearnSound } from '@/store/learn/learnPlayer';
 import { usePlayback } from '@/store/playback/playbackStore';
 import { useSettings } from '@/store/settingsStore';
+import { useColors } from '@/theme/theme';
 
 import { ButtonFooter } from '../common/ButtonFooter';
 import { ListeningDisc } from '../common/ListeningDisc';
@@ -28,8 +30,9 @@ import { ThresholdScale } from './ThresholdScale';
 
 const SUBTITLE = 'Learn • Threshold';
 const SWEEP_SOUND: LearnSound = { title: 'Speeding up', subtitle: SUBTITLE, patch: SWEEP_PATCH };
-const DISC_SIZE_RANGE = { min: 130, max: 260 };
-const DISC_HEIGHT_FRACTION = 0.33;
+const DISC_SIZE_RANGE = { min: 150, max: 300 };
+const DISC_HEIGHT_FRACTION = 0.34;
+const MIN_STACKED_HEIGHT = 440;
 
 const { min, max } = TYPICAL_THRESHOLD_RANGE_HZ;
 const TEXTS = {
@@ -50,7 +53,7 @@ const TEXTS = {
 
 /** An ungraded sweep. No rate is shown while it plays, because a number would sway the listener. */
 export function ThresholdScreen({ navigation }: LearnScreenProps<'Threshold'>) {
-  const [{ height }, onLayout] = useContainerSize();
+  const [{ width, height }, onLayout] = useContainerSize();
   const player = useLearnPlayer(SWEEP_SOUND);
   const isPlaying = useStore(player, (state) => state.isPlaying);
   const isSweeping = useStore(player, (state) => isPlayingPatch(state, SWEEP_PATCH));
@@ -78,11 +81,14 @@ export function ThresholdScreen({ navigation }: LearnScreenProps<'Threshold'>) {
       .play({ title: `${rateHz} Hz`, subtitle: SUBTITLE, patch: createSteadyPatch(rateHz) });
   }
 
+  const discSize = Math.round(clamp(height * DISC_HEIGHT_FRACTION, DISC_SIZE_RANGE));
+  const isLow = height < MIN_STACKED_HEIGHT && width > height;
+
   return (
     <View onLayout={onLayout} style={styles.fill}>
       <ScreenHeader title="Find your threshold" onBack={navigation.goBack} />
-      <ScrollColumn contentStyle={styles.content}>
-        <ListeningDisc size={clamp(height * DISC_HEIGHT_FRACTION, DISC_SIZE_RANGE)}>
+      <ScrollColumn contentStyle={[styles.content, isLow && styles.row]}>
+        <ListeningDisc size={discSize}>
           {hasResult ? (
             <AppText variant="display" isCompact isCentered testID="threshold">
               {thresholdHz}
@@ -91,42 +97,64 @@ export function ThresholdScreen({ navigation }: LearnScreenProps<'Threshold'>) {
               </AppText>
             </AppText>
           ) : (
-            <Icon icon={Ear} size={48} color={isSweeping ? 'accentText' : 'textSecondary'} />
+            <DiscButton
+              title={isSweeping ? 'It’s a tone now' : 'Start'}
+              isDisabled={isSweeping && !canMark}
+              onPress={isSweeping ? markThreshold : startSweep}
+            />
           )}
         </ListeningDisc>
-        <AppText variant="title" role="heading" isCentered>
-          {title}
-        </AppText>
-        {hasResult && <ThresholdScale thresholdHz={thresholdHz} />}
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
+        <View style={[styles.text, isLow && styles.fill]}>
+          <AppText variant="title" role="heading" isCentered>
+            {title}
+          </AppText>
+          {hasResult && <ThresholdScale thresholdHz={thresholdHz} />}
+          <AppText color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        </View>
       </ScrollColumn>
-      <ButtonFooter>
-        {isSweeping && (
-          <Button title="It’s a tone now" isDisabled={!canMark} onPress={markThreshold} />
-        )}
-        {hasResult && (
+      {hasResult && (
+        <ButtonFooter>
           <Button
             title={isPlaying ? 'Stop' : 'Hear it'}
             label={isPlaying ? 'Stop your threshold' : 'Hear it'}
             variant="secondary"
             onPress={() => (isPlaying ? stop() : playThreshold(thresholdHz))}
           />
-        )}
-        {!isSweeping && <Button title={hasResult ? 'Try again' : 'Start'} onPress={startSweep} />}
-      </ButtonFooter>
+          <Button title="Try again" onPress={startSweep} />
+        </ButtonFooter>
+      )}
     </View>
+  );
+}
+
+/** Fills the disc's centre: a target large enough to hit with closed eyes. */
+function DiscButton({ title, ...props }: { title: string; isDisabled: boolean; onPress(): void }) {
+  const backgroundColor = useColors().accent;
+  return (
+    <Touchable label={title} style={[styles.discButton, { backgroundColor }]} {...props}>
+      <Icon icon={Ear} size={28} color="onAccent" />
+      <AppText variant="bodyStrong" color="onAccent" isCentered isCompact>
+        {title}
+      </AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.section },
+  row: { flexDirection: 'row' },
+  text: { width: '100%', maxWidth: 440, gap: SPACING.screen },
+  discButton: {
+    width: '100%',
+    height: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.card,
+    gap: SPACING.xs,
+    padding: SPACING.screen,
+    borderRadius: RADIUS.pill,
   },
   // A nested line height would replace the figure's on iOS.
   unit: { lineHeight: 38 },

@@ -6,7 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { RADIUS, SPACING } from '@/constants/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/theme/theme';
 
 /** `open` is every choice until the question is answered. */
@@ -23,11 +23,13 @@ interface ChoiceRowProps {
   label: string;
   status: ChoiceStatus;
   isPlaying: boolean;
+  /** For a low screen. */
+  isCompact: boolean;
   onPress(): void;
 }
 
 /** An answer. Once the question is answered, a tap plays how it sounds. */
-export function ChoiceRow({ label, status, isPlaying, onPress }: ChoiceRowProps) {
+export function ChoiceRow({ label, status, isPlaying, isCompact, onPress }: ChoiceRowProps) {
   const styles = useStyles();
   const isAnswered = status !== 'open';
   const action = isPlaying ? 'Stop' : 'Play';
@@ -38,6 +40,7 @@ export function ChoiceRow({ label, status, isPlaying, onPress }: ChoiceRowProps)
       onPress={onPress}
       style={[
         styles.row,
+        isCompact && styles.compact,
         status === 'correct' && styles.correct,
         status === 'wrong' && styles.wrong,
       ]}
@@ -64,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.screen,
-    minHeight: 50,
+    minHeight: 52,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
@@ -72,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  compact: { minHeight: MIN_TOUCH_SIZE },
   correct: { borderColor: colors.success },
   wrong: { borderColor: colors.error },
   label: { flex: 1 },

@@ -36,7 +36,12 @@ export function OutcomeStrip({ outcomes, segmentCount }: OutcomeStripProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.screen + SPACING.xs },
+  strip: {
+    flexDirection: 'row',
+    gap: 6,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.screen + SPACING.xs,
+  },
   segment: { flex: 1, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceRaised },
   correct: { backgroundColor: colors.success },
   wrong: { backgroundColor: colors.error },

@@ -22,7 +22,7 @@ export function QuestionPager({ session, segmentCount, ...viewProps }: QuestionP
   return (
     <>
       <OutcomeStrip outcomes={outcomes} segmentCount={segmentCount} />
-      <View testID="question-area" onLayout={onLayout} style={styles.fill}>
+      <View onLayout={onLayout} style={styles.area}>
         {question && size.width > 0 && (
           <QuestionView
             key={questionIndex}
@@ -39,5 +39,5 @@ export function QuestionPager({ session, segmentCount, ...viewProps }: QuestionP
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  area: { flex: 1, justifyContent: 'center' },
 });

@@ -10,6 +10,8 @@ import { ListeningDisc } from '../common/ListeningDisc';
 import { PlayerRings } from '../common/PlayerRings';
 
 const BUTTON_SIZE_FRACTION = 0.38;
+/** Smaller rings stand beside the question, which leaves a small phone room for four choices. */
+const MIN_STACKED_RING_SIZE = 72;
 
 interface QuestionPromptProps {
   text: string;
@@ -22,9 +24,10 @@ interface QuestionPromptProps {
 export function QuestionPrompt({ text, player, ringSize, isAnswered }: QuestionPromptProps) {
   const isPlaying = useStore(player, (state) => state.isPlaying);
   const togglePlayback = () => player.getState().toggle(player.getState().sound);
+  const isInline = ringSize < MIN_STACKED_RING_SIZE;
   return (
-    <View style={styles.prompt}>
-      <AppText variant="title" role="heading" isCentered isCompact>
+    <View style={isInline ? styles.inline : styles.stacked}>
+      <AppText variant="title" role="heading" isCentered={!isInline} isCompact style={styles.text}>
         {text}
       </AppText>
       {isAnswered ? (
@@ -45,5 +48,13 @@ export function QuestionPrompt({ text, player, ringSize, isAnswered }: QuestionP
 }
 
 const styles = StyleSheet.create({
-  prompt: { alignItems: 'center', gap: SPACING.gap, paddingVertical: SPACING.xs },
+  stacked: { alignItems: 'center', gap: SPACING.gap, paddingVertical: SPACING.xs },
+  inline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.gap,
+    paddingLeft: SPACING.xs,
+  },
+  text: { flexShrink: 1 },
 });

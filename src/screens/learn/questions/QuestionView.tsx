@@ -18,12 +18,13 @@ import { useLearnPlayer } from '../common/useLearnPlayer';
 import { ChoiceRow, type ChoiceStatus } from './ChoiceRow';
 import { QuestionPrompt } from './QuestionPrompt';
 
-const RING_SIZE_RANGE = { min: 72, max: 340 };
+const RING_SIZE_RANGE = { min: 60, max: 340 };
 /** The question, four choices, the reason and the buttons. */
-const STACKED_CONTENT_HEIGHT = 430;
+const STACKED_CONTENT_HEIGHT = 420;
 /** The question above the rings, in two columns. */
 const PROMPT_TEXT_HEIGHT = 100;
 const PROMPT_WIDTH_FRACTION = 0.42;
+const COMPACT_CHOICES_MAX_HEIGHT = 480;
 const MIN_TWO_COLUMN_WIDTH = 480;
 
 interface QuestionViewProps {
@@ -91,7 +92,7 @@ export function QuestionView(props: QuestionViewProps) {
   );
 
   return (
-    <View style={[styles.fill, hasTwoColumns && styles.columns]}>
+    <View style={hasTwoColumns ? styles.columns : styles.stack}>
       {hasTwoColumns && <View style={[styles.promptColumn, { width: promptWidth }]}>{prompt}</View>}
       <View style={styles.fill}>
         <ScrollColumn ref={scrollRef} contentStyle={styles.content}>
@@ -102,6 +103,7 @@ export function QuestionView(props: QuestionViewProps) {
               label={choice.label}
               status={getChoiceStatus(index, question.answerIndex, chosenIndex)}
               isPlaying={isAnswered && choice === playingChoice}
+              isCompact={height < COMPACT_CHOICES_MAX_HEIGHT}
               onPress={() =>
                 isAnswered ? player.getState().toggle(getChoiceSound(choice)) : chooseAnswer(index)
               }
@@ -123,6 +125,7 @@ export function QuestionView(props: QuestionViewProps) {
           {wrongChoice && wrongChoice !== playingChoice ? (
             <Button
               title="Hear my answer"
+              style={styles.longButton}
               variant="secondary"
               onPress={() => player.getState().play(getChoiceSound(wrongChoice))}
             />
@@ -142,10 +145,13 @@ export function QuestionView(props: QuestionViewProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flexDirection: 'row' },
+  // On a tablet the buttons stay near the choices.
+  stack: { flex: 1, maxHeight: 800 },
+  columns: { flex: 1, flexDirection: 'row', maxHeight: 460 },
   promptColumn: { justifyContent: 'center', paddingLeft: SPACING.screen },
-  content: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.gap, paddingBottom: 0 },
+  content: { flexGrow: 1, justifyContent: 'center', paddingBottom: 0 },
   // Two lines are reserved, so that the choices stay where they are when the reason appears.
   feedback: { minHeight: 44, paddingHorizontal: SPACING.xs },
+  longButton: { paddingHorizontal: SPACING.gap },
   verdict: { fontFamily: FONT_FAMILY.medium },
 });

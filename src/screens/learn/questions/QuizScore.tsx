@@ -40,7 +40,7 @@ function describeProgress(module: LearnModule, results: readonly QuizResult[]) {
   const remaining = formatCount(score.totalCount - score.correctCount, 'sound');
   return {
     title: 'Keep listening',
-    message: `${remaining} left to name. Right answers count from any try.`,
+    message: `${remaining} left to name. Every try counts.`,
   };
 }
 
@@ -110,7 +110,7 @@ function RecapRow({ question, isCorrect }: { question: Question; isCorrect: bool
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', maxWidth: 520, gap: SPACING.section },
-  summary: { alignItems: 'center', gap: SPACING.gap },
+  summary: { alignItems: 'center', gap: SPACING.gap, paddingTop: SPACING.xs },
   recap: { gap: SPACING.card },
   recapRow: { flexDirection: 'row', gap: SPACING.screen },
   recapText: { flex: 1, gap: 2 },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
+import { SPACING } from '@/constants/tokens';
 import { getScore } from '@/domain/learn/progress';
 import { useColors } from '@/theme/theme';
 
@@ -44,6 +45,12 @@ export function ScoreRing({ outcomes, label }: { outcomes: readonly boolean[]; l
 }
 
 const styles = StyleSheet.create({
-  container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  container: {
+    width: SIZE,
+    height: SIZE,
+    marginBottom: SPACING.gap,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });
