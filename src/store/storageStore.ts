@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/types';
 
 import { type AppStores, loadAppStores } from './appStores';
 import { createStoreContext } from './createStoreContext';
+import { shareLibraryWithPlugin } from './plugin/shareLibrary';
 
 export type StorageFailure = 'newer' | 'damaged' | 'unavailable' | 'notDeleted';
 
@@ -41,6 +42,7 @@ export function createStorageStore(services: AppServices): StoreApi<StorageState
         await database.close();
         throw error;
       });
+      shareLibraryWithPlugin(stores, services.pluginLibrary);
       return { kind: 'ready', stores, isAfterDeletion };
     } catch (error) {
       return { kind: 'failed', failure: getFailure(error) };
@@ -70,6 +72,7 @@ export function createStorageStore(services: AppServices): StoreApi<StorageState
         if (status.kind === 'ready') await closeStores(status.stores);
         await services.database.deleteFile();
         await services.files.deleteExports();
+        await services.pluginLibrary.deletePluginLibrary();
       } catch {
         set({ status: { kind: 'failed', failure: 'notDeleted' } });
         return;
