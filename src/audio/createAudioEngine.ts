@@ -134,6 +134,8 @@ export function createAudioEngine(module: PulseEngineModule): AudioEngine {
       const subscription = module.addListener('onOutputInterrupted', ({ reason }) => {
         isOutputOpen = false;
         pendingStart = null;
+        // The platform has sent a stop, which the engine applies only when the output reopens.
+        expectedCommandCount++;
         listener(reason);
       });
       return () => subscription.remove();

@@ -6,7 +6,15 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -45,6 +53,7 @@ interface SheetProps {
 /** A bottom sheet above the whole app. Its content is mounted anew at each opening. */
 export function Sheet(props: SheetProps) {
   const { isOpen } = props;
+  const id = useId();
   const [presentation, setPresentation] = useState({ isOpen, count: 0, isMounted: isOpen });
   if (presentation.isOpen !== isOpen) {
     setPresentation({ isOpen, count: presentation.count + Number(isOpen), isMounted: true });
@@ -61,7 +70,8 @@ export function Sheet(props: SheetProps) {
   if (!presentation.isMounted) return null;
   return (
     <Portal key={presentation.count}>
-      <SheetPanel {...props} />
+      {/* The portal host renders a list; without a key, a closing sheet shifts the others' state. */}
+      <SheetPanel key={`${id}-${presentation.count}`} {...props} />
     </Portal>
   );
 }
