@@ -38,26 +38,28 @@ export function MenuSheet({ options, isOpen, close }: DialogSheetProps<MenuOptio
   return (
     <Sheet isOpen={isOpen} title={options.title} onClose={() => close()}>
       <View>
-        {options.actions.map(({ title, icon, detail, isDestructive, isDisabled, onPress }) => (
-          <Touchable
-            key={title}
-            label={title}
-            hint={detail}
-            isDisabled={isDisabled}
-            onPress={() => close(onPress)}
-            style={styles.menuRow}
-          >
-            <Icon icon={icon} color={isDestructive ? 'error' : 'textSecondary'} />
-            <AppText color={isDestructive ? 'error' : 'textPrimary'} style={styles.menuTitle}>
-              {title}
-            </AppText>
-            {detail !== undefined && (
-              <AppText variant="detail" color="textSecondary" style={styles.menuDetail}>
-                {detail}
+        {options.actions.map(
+          ({ title, icon, detail, isDestructive, isDisabled, onPress }, index) => (
+            <Touchable
+              key={index}
+              label={title}
+              hint={detail}
+              isDisabled={isDisabled}
+              onPress={() => close(onPress)}
+              style={styles.menuRow}
+            >
+              <Icon icon={icon} color={isDestructive ? 'error' : 'textSecondary'} />
+              <AppText color={isDestructive ? 'error' : 'textPrimary'} style={styles.menuTitle}>
+                {title}
               </AppText>
-            )}
-          </Touchable>
-        ))}
+              {detail !== undefined && (
+                <AppText variant="detail" color="textSecondary" style={styles.menuDetail}>
+                  {detail}
+                </AppText>
+              )}
+            </Touchable>
+          ),
+        )}
       </View>
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { use } from 'react';
 
 import { DialogProvider } from '@/modals/DialogProvider';
+import { ComposeStack } from '@/screens/compose/ComposeStack';
 import { LabScreen } from '@/screens/lab/LabScreen';
 import { LearnStack } from '@/screens/learn/LearnStack';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -27,6 +28,7 @@ export function HomeNavigation({ initialMessage }: { initialMessage: string | nu
       <DialogProvider initialMessage={initialMessage}>
         <Home.Navigator>
           <Home.Screen name="Lab" component={LabScreen} />
+          <Home.Screen name="Compose" component={ComposeStack} />
           <Home.Screen name="Learn" component={LearnStack} />
           <Home.Screen name="Settings" component={SettingsScreen} />
         </Home.Navigator>

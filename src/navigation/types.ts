@@ -1,9 +1,12 @@
-import type { NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { ComposeStackParamList } from '@/screens/compose/routes';
+import type { LearnStackParamList } from '@/screens/learn/routes';
 
 export type HomeTabParamList = {
   Lab: undefined;
-  Compose: NavigatorScreenParams<ParamListBase> | undefined;
-  Learn: NavigatorScreenParams<ParamListBase> | undefined;
+  Compose: NavigatorScreenParams<ComposeStackParamList> | undefined;
+  Learn: NavigatorScreenParams<LearnStackParamList> | undefined;
   Settings: undefined;
 };
 

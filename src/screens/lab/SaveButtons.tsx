@@ -1,14 +1,17 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { useDialogs } from '@/modals/dialogStore';
 import { getNameField } from '@/modals/promptPresets';
+import { useSaveAsClipFlow } from '@/screens/compose/useSaveAsClipFlow';
 import { useLab } from '@/store/lab';
 
 export function SaveButtons() {
   const lab = useLab();
   const dialogs = useDialogs();
+  const saveAsClip = useSaveAsClipFlow();
 
   function promptForPresetName() {
     dialogs.prompt({
@@ -25,6 +28,7 @@ export function SaveButtons() {
   return (
     <ButtonRow>
       <Button title="Save preset" icon={Bookmark} variant="tinted" onPress={promptForPresetName} />
+      <Button title="Save as clip" icon={ChartNoAxesGantt} variant="tinted" onPress={saveAsClip} />
     </ButtonRow>
   );
 }
