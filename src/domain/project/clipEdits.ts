@@ -4,13 +4,11 @@ import {
   BEATS_PER_BAR,
   MAX_CLIPS_PER_TRACK,
   MAX_CURVE_POINTS_PER_PROJECT,
-  PULSES_PER_BEAT_RANGE,
 } from '@/constants/limits';
 
 import { createId } from '../common/id';
-import { clamp } from '../common/math';
 import { fail, type Result, succeed } from '../common/result';
-import { createPatch, getInitialRateHz } from '../patch/patches';
+import { createPatch } from '../patch/patches';
 import type { Patch, PatchDefinition } from '../patch/types';
 import {
   type ClipHandle,
@@ -185,15 +183,7 @@ export function setClipGain(project: Project, clipId: string, gainDb: number): P
   return replaceClip(project, location, [{ ...location.clip, gainDb }]);
 }
 
-/** The whole number of pulses per beat, or the power of two below 1, nearest to the clip's rate. */
-export function getNearestPulsesPerBeat(project: Project, clip: Clip): number {
-  const pulsesPerBeat = getInitialRateHz(clip.patch) * convertBeatsToSeconds(1, project.tempoBpm);
-  const rounded =
-    pulsesPerBeat >= 1 ? Math.round(pulsesPerBeat) : 2 ** Math.round(Math.log2(pulsesPerBeat));
-  return clamp(rounded, PULSES_PER_BEAT_RANGE);
-}
-
-/** Makes a clip follow the tempo, with a pulse on its start; `undefined` ends that. */
+/** A clip that starts to follow the tempo gets a pulse on its start. `undefined` ends following. */
 export function setPulsesPerBeat(
   project: Project,
   clipId: string,
@@ -203,8 +193,9 @@ export function setPulsesPerBeat(
   if (!location) return project;
   const { pulsesPerBeat: previousValue, ...freeClip } = location.clip;
   if (pulsesPerBeat === previousValue) return project;
+  const offsetSeconds = previousValue === undefined ? 0 : freeClip.offsetSeconds;
   const clip =
-    pulsesPerBeat === undefined ? freeClip : { ...freeClip, pulsesPerBeat, offsetSeconds: 0 };
+    pulsesPerBeat === undefined ? freeClip : { ...freeClip, pulsesPerBeat, offsetSeconds };
   return replaceClip(project, location, [clip]);
 }
 

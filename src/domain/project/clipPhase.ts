@@ -1,5 +1,6 @@
 // The base phase that the engine plays, computed here only to draw a clip's pattern.
 
+import { getSyncedRateHz } from '../music/pulsesPerBeat';
 import { getCurveRateHz } from '../patch/rateCurves';
 import { getMultiplier } from './rateLane';
 import { findPartitionIndex } from './search';
@@ -13,7 +14,7 @@ export type RateContext = Pick<Project, 'tempoBpm' | 'ratePoints'>;
 
 /** The base rate of a clip that follows the tempo; null for any other. */
 export function getTempoRateHz(clip: Clip, tempoBpm: number): number | null {
-  return clip.pulsesPerBeat === undefined ? null : (clip.pulsesPerBeat * tempoBpm) / 60;
+  return clip.pulsesPerBeat === undefined ? null : getSyncedRateHz(clip.pulsesPerBeat, tempoBpm);
 }
 
 /** The beat of the patch's time zero. */

@@ -1,9 +1,8 @@
-import { type Result, succeed } from '@/domain/common/result';
 import { setBaseRate } from '@/domain/patch/edits';
 import type { Patch } from '@/domain/patch/types';
-import { findClip, setClipPatch, setPulsesPerBeat } from '@/domain/project/clipEdits';
+import { findClip, setClipPatch } from '@/domain/project/clipEdits';
 import { getTempoRateHz } from '@/domain/project/clipPhase';
-import type { Clip, Project } from '@/domain/project/types';
+import type { Clip } from '@/domain/project/types';
 
 import type { PatchDocument } from '../patchEditor/types';
 import type { ProjectSession } from './projectSession';
@@ -14,14 +13,11 @@ function getShownPatch(clip: Clip, tempoBpm: number): Patch {
   return tempoRateHz === null ? clip.patch : setBaseRate(clip.patch, tempoRateHz);
 }
 
-/** A change of rate ends "Follow tempo"; any other edit keeps the rate that the patch stores. */
-function storePatch(project: Project, clip: Clip, shown: Patch, edited: Patch): Result<Project> {
-  if (edited === shown) return succeed(project);
-  if (edited.baseRateHz !== shown.baseRateHz || edited.rateCurve !== shown.rateCurve) {
-    return setClipPatch(setPulsesPerBeat(project, clip.id, undefined), clip.id, edited);
-  }
+/** While a clip follows the tempo, its patch keeps its own rate for when that is turned off. */
+function getStoredPatch(clip: Clip, edited: Patch): Patch {
+  if (clip.pulsesPerBeat === undefined) return edited;
   const { baseRateHz, rateCurve } = clip.patch;
-  return setClipPatch(project, clip.id, { ...edited, baseRateHz, ...(rateCurve && { rateCurve }) });
+  return { ...edited, baseRateHz, ...(rateCurve && { rateCurve }) };
 }
 
 /**
@@ -51,7 +47,9 @@ export function createClipDocument(
 
   function editPatch(change: (patch: Patch) => Patch) {
     const shown = getPatch();
-    const result = storePatch(session.getProject(), clip, shown, change(shown));
+    const edited = change(shown);
+    if (edited === shown) return;
+    const result = setClipPatch(session.getProject(), clip.id, getStoredPatch(clip, edited));
     if (result.ok) edit(() => result.value);
     else onRefuse(result.message);
   }

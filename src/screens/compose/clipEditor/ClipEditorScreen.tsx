@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import Metronome from 'lucide-react-native/icons/metronome';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useState } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -8,18 +7,18 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { getEngineKey } from '@/audio/keys';
 import { IconButton } from '@/components/controls/IconButton';
 import { UndoRedoButtons } from '@/components/controls/UndoRedoButtons';
-import { Banner } from '@/components/layout/Banner';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PatchEditor } from '@/components/patchEditor/PatchEditor';
-import { formatNumber } from '@/domain/common/format';
-import type { ClipLocation } from '@/domain/project/clipEdits';
+import { SyncedRateCard } from '@/components/patchEditor/SyncedRateCard';
+import { type ClipLocation, setPulsesPerBeat } from '@/domain/project/clipEdits';
+import { getTempoRateHz } from '@/domain/project/clipPhase';
 import { formatBarAndBeat } from '@/domain/project/time';
 import type { Clip } from '@/domain/project/types';
 import { usePatchMotion } from '@/hooks/usePlaybackMotion';
 import { useDialogs } from '@/modals/dialogStore';
 import { createClipDocument } from '@/store/compose/clipDocument';
 import { useProjects } from '@/store/compose/composeStores';
-import type { ProjectSession } from '@/store/compose/projectSession';
+import { type ProjectSession, useProject } from '@/store/compose/projectSession';
 import {
   createPlayableEditor,
   type PlayableEditor,
@@ -74,8 +73,9 @@ function ClipEditor({ session, location }: { session: ProjectSession; location: 
   const isFocused = useIsFocused();
   const cue = usePlayback((state) => state.cue);
   const playableEditor = usePlayableEditor(session, clip);
+  const tempoBpm = useProject(session, (project) => project.tempoBpm);
+  const { edit } = session.history.getState();
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
-  const openSettings = () => setAreSettingsOpen(true);
 
   const auditionMotion = usePatchMotion(isFocused ? getAuditionSourceId(clip) : null);
   const projectMotion = usePatchMotion(isFocused ? session.sourceId : null, getEngineKey(clip.id));
@@ -85,15 +85,15 @@ function ClipEditor({ session, location }: { session: ProjectSession; location: 
     if (isFocused) cue(playableEditor.getSource());
   }, [isFocused, cue, playableEditor]);
 
-  const tempoBanner = clip.pulsesPerBeat !== undefined && (
-    <Banner
-      tone="hint"
-      icon={Metronome}
-      title={`Follows the tempo, ${formatNumber(clip.pulsesPerBeat, 3)} per beat`}
-      message="Changing the rate turns this off."
-      action={{ title: 'Adjust', onPress: openSettings }}
-    />
-  );
+  const { pulsesPerBeat } = clip;
+  const rateCard =
+    pulsesPerBeat === undefined ? undefined : (
+      <SyncedRateCard
+        pulsesPerBeat={pulsesPerBeat}
+        tempoBpm={tempoBpm}
+        onChange={(value) => edit((project) => setPulsesPerBeat(project, clip.id, value))}
+      />
+    );
 
   return (
     <PatchEditorContext value={playableEditor.editor}>
@@ -103,9 +103,17 @@ function ClipEditor({ session, location }: { session: ProjectSession; location: 
         onBack={() => navigation.popTo('Timeline')}
       >
         <UndoRedoButtons history={session.history} />
-        <IconButton icon={SlidersHorizontal} label="Adjust clip" onPress={openSettings} />
+        <IconButton
+          icon={SlidersHorizontal}
+          label="Adjust clip"
+          onPress={() => setAreSettingsOpen(true)}
+        />
       </ScreenHeader>
-      <PatchEditor motion={motion} header={tempoBanner} />
+      <PatchEditor
+        motion={motion}
+        rateCard={rateCard}
+        ringRateHz={getTempoRateHz(clip, tempoBpm) ?? undefined}
+      />
       <ClipSettingsSheet
         session={session}
         clipId={clip.id}

@@ -8,9 +8,10 @@ import { SettingRow } from '@/components/layout/SettingRow';
 import { GAIN_RANGE_DB, type NumberRange, PULSES_PER_BEAT_RANGE } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
 import { formatDecibels, formatNumber } from '@/domain/common/format';
+import { getNearestPulsesPerBeat } from '@/domain/music/pulsesPerBeat';
+import { getInitialRateHz } from '@/domain/patch/patches';
 import {
   type ClipLocation,
-  getNearestPulsesPerBeat,
   moveClip,
   moveClipHandle,
   setClipGain,
@@ -98,8 +99,13 @@ function SoundRows({ session, location: { clip } }: RowsProps) {
       suggestions: PULSES_PER_BEAT_SUGGESTIONS,
       onSubmit: changePulsesPerBeat,
     });
-  const toggleFollowTempo = (isOn: boolean) =>
-    changePulsesPerBeat(isOn ? getNearestPulsesPerBeat(session.getProject(), clip) : undefined);
+
+  function toggleFollowTempo(isOn: boolean) {
+    const { tempoBpm } = session.getProject();
+    changePulsesPerBeat(
+      isOn ? getNearestPulsesPerBeat(getInitialRateHz(patch), tempoBpm) : undefined,
+    );
+  }
 
   return (
     <View>

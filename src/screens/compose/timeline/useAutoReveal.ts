@@ -6,7 +6,7 @@ import { getClipEndBeat } from '@/domain/project/mixing';
 import { SELECTION_BAR_CLEARANCE } from '../project/SelectionBar';
 import type { SelectedItem } from '../project/useSelectedItem';
 import type { TimelineContextValue } from './timelineContext';
-import { revealBeats, revealRows, scrollBy, type ScrollLimits } from './viewport';
+import { revealBeats, revealRows, type ScrollLimits, settleScroll } from './viewport';
 
 /** Keeps the view within its limits, and scrolls to a new track and to the selected item. */
 export function useAutoReveal(
@@ -34,8 +34,8 @@ export function useAutoReveal(
   });
 
   useEffect(() => {
-    scheduleOnUI(scrollBy, viewport, limits, 0, 0);
-  }, [viewport, limits]);
+    if (!isDragging) scheduleOnUI(settleScroll, viewport, limits);
+  }, [isDragging, viewport, limits]);
 
   useEffect(() => {
     if (!isDragging) revealSelection();

@@ -10,7 +10,9 @@ export const LEADING_MARGIN = 8;
 const MAX_PIXELS_PER_BEAT = 240;
 /** A short project zooms out this far; a long one until it fits. */
 const MIN_PIXELS_PER_BEAT = 6;
-const INITIAL_PIXELS_PER_BEAT: NumberRange = { min: 16, max: 36 };
+const INITIAL_PIXELS_PER_BEAT: NumberRange = { min: 17, max: 36 };
+/** A longer project opens on its first beats. */
+const MAX_INITIAL_BEATS = 40;
 /** The share of the view that the whole project fills when it fits. */
 const FIT_FRACTION = 0.94;
 /** The share of the view that the project still fills when scrolled to its end. */
@@ -43,7 +45,8 @@ function getFittingZoom({ viewWidth, lengthBeats }: ScrollLimits): number {
 }
 
 export function useViewport(limits: ScrollLimits): Viewport {
-  const initialZoom = clamp(getFittingZoom(limits), INITIAL_PIXELS_PER_BEAT);
+  const lengthBeats = Math.min(limits.lengthBeats, MAX_INITIAL_BEATS);
+  const initialZoom = clamp(getFittingZoom({ ...limits, lengthBeats }), INITIAL_PIXELS_PER_BEAT);
   const scrollBeat = useSharedValue(-LEADING_MARGIN / initialZoom);
   const scrollY = useSharedValue(0);
   const pixelsPerBeat = useSharedValue(initialZoom);
@@ -86,6 +89,26 @@ export function zoomBy(viewport: Viewport, limits: ScrollLimits, factor: number,
   const zoom = clamp(viewport.pixelsPerBeat.get() * factor, { min, max: MAX_PIXELS_PER_BEAT });
   viewport.pixelsPerBeat.set(zoom);
   viewport.scrollBeat.set(clamp(focalBeat - focalX / zoom, getScrollBeatRange(limits, zoom)));
+}
+
+export function zoomToFit(viewport: Viewport, limits: ScrollLimits): void {
+  'worklet';
+  const zoom = Math.min(getFittingZoom(limits), MAX_PIXELS_PER_BEAT);
+  viewport.pixelsPerBeat.set(zoom);
+  viewport.scrollBeat.set(-LEADING_MARGIN / zoom);
+}
+
+function settleValue(value: SharedValue<number>, range: NumberRange): void {
+  'worklet';
+  const target = clamp(value.get(), range);
+  if (target !== value.get()) value.set(withTiming(target, REVEAL_ANIMATION));
+}
+
+/** Returns the view to within limits that have shrunk. */
+export function settleScroll(viewport: Viewport, limits: ScrollLimits): void {
+  'worklet';
+  settleValue(viewport.scrollBeat, getScrollBeatRange(limits, viewport.pixelsPerBeat.get()));
+  settleValue(viewport.scrollY, { min: 0, max: limits.maxScrollY });
 }
 
 /** Scrolls to the start of `range` if no part of it is in view. */

@@ -11,9 +11,9 @@ import { getTileX, type Tile } from './tiles';
 /** Onsets are interpolated within columns of this width. */
 const COLUMN_WIDTH = 8;
 /** Closer onsets are drawn as a line, as tones are. */
-const MIN_DOT_SPACING = 2.5;
+const MIN_DOT_SPACING = 3.4;
 /** An onset on a clip's edge is drawn this far inside. */
-const EDGE_INSET = 4;
+const EDGE_INSET = 2.5;
 /** Covers a dot that straddles two tiles. */
 const TILE_OVERLAP = 8;
 const MAX_ROW_COUNT = 8;

@@ -1,9 +1,9 @@
 import { type AccessibilityActionEvent, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { FONT_FAMILY } from '@/constants/tokens';
 import { AppText } from '@/components/AppText';
-import { getClipEndBeat } from '@/domain/project/mixing';
+import { FONT_FAMILY } from '@/constants/tokens';
+import { getClipEndBeat, hasCrossfade } from '@/domain/project/mixing';
 import { formatBeatCount } from '@/domain/project/positions';
 import { formatBarAndBeat } from '@/domain/project/time';
 import type { Clip } from '@/domain/project/types';
@@ -16,6 +16,11 @@ import { getBeatX } from '../viewport';
 
 const TEXT_MARGIN = 8;
 const MIN_WIDTH_WITH_TEXT = 40;
+/** A fade-in's curve has passed the name's line at this fraction of its width. */
+const FADE_CLEARANCE_FRACTION = 0.66;
+/** The curve of a longer fade passes below the name. */
+const MAX_FADE_INSET = 120;
+const MIN_TEXT_WIDTH = 72;
 
 const ACCESSIBILITY_ACTIONS: { name: keyof ClipActions; label: string }[] = [
   { name: 'openSettings', label: 'Position, length and fades' },
@@ -29,6 +34,16 @@ const ACCESSIBILITY_ACTIONS: { name: keyof ClipActions; label: string }[] = [
 interface ClipLabelProps {
   clip: Clip;
   trackName: string;
+  /** From `getLabelInset`. */
+  inset: number;
+}
+
+/** How far a clip's name moves right to clear the curve of its fade-in, in points. */
+export function getLabelInset(clip: Clip, previous: Clip | undefined, pixelsPerBeat: number) {
+  const inset = clip.fadeInBeats * pixelsPerBeat * FADE_CLEARANCE_FRACTION;
+  const hasRoom = clip.lengthBeats * pixelsPerBeat - inset >= MIN_TEXT_WIDTH;
+  const isCrossfade = previous !== undefined && hasCrossfade(previous, clip);
+  return hasRoom && !isCrossfade && inset <= MAX_FADE_INSET ? inset : 0;
 }
 
 /** A clip's label is also its element for screen readers. Touches go to the timeline's gesture. */
@@ -59,10 +74,15 @@ export function ClipName({ name }: { name: string }) {
 }
 
 /** For a clip no wider than a tile. It has the clip's bounds. */
-export function ClipLabel({ clip, trackName, tile }: ClipLabelProps & { tile: Tile }) {
+export function ClipLabel({ clip, trackName, inset, tile }: ClipLabelProps & { tile: Tile }) {
   const { layout, clipActions } = useTimeline();
   const width = clip.lengthBeats * tile.pixelsPerBeat;
-  const frame = { left: getTileX(tile, clip.startBeat), width, height: layout.clipHeight };
+  const frame = {
+    left: getTileX(tile, clip.startBeat),
+    width,
+    height: layout.clipHeight,
+    paddingLeft: inset,
+  };
   return (
     <View style={[styles.label, frame]} {...getAccessibilityProps(clip, trackName, clipActions)}>
       {width >= MIN_WIDTH_WITH_TEXT && <ClipName name={clip.patch.name} />}
@@ -71,14 +91,16 @@ export function ClipLabel({ clip, trackName, tile }: ClipLabelProps & { tile: Ti
 }
 
 /** For a wider clip. It stays at the left edge of the view while the clip scrolls past. */
-export function PinnedClipLabel({ clip, trackName }: ClipLabelProps) {
+export function PinnedClipLabel({ clip, trackName, inset }: ClipLabelProps) {
   const { layout, viewport, clipActions } = useTimeline();
   const labelWidth = useSharedValue(0);
   const { startBeat } = clip;
   const endBeat = getClipEndBeat(clip);
   const positionStyle = useAnimatedStyle(() => {
     const pinnedX = Math.min(0, getBeatX(viewport, endBeat) - labelWidth.get());
-    return { transform: [{ translateX: Math.max(getBeatX(viewport, startBeat), pinnedX) }] };
+    return {
+      transform: [{ translateX: Math.max(getBeatX(viewport, startBeat) + inset, pinnedX) }],
+    };
   });
   return (
     <Animated.View

@@ -10,7 +10,7 @@ import { type Tile, TILE_WIDTH } from '../drawing/tiles';
 import { CLIP_INSET } from '../layout';
 import { useTimeline } from '../timelineContext';
 import { ClipArtwork } from './ClipArtwork';
-import { ClipLabel, PinnedClipLabel } from './ClipLabel';
+import { ClipLabel, getLabelInset, PinnedClipLabel } from './ClipLabel';
 
 /** A narrower clip gets a label, and with it an element for screen readers, by zooming in. */
 const MIN_LABELLED_WIDTH = 20;
@@ -27,12 +27,14 @@ function useLane({ trackIndex, tile }: TrackLaneProps) {
   const { session, layout } = useTimeline();
   const clips = useProject(session, ({ tracks }) => tracks[trackIndex]?.clips ?? NO_CLIPS);
   const trackName = useProject(session, ({ tracks }) => tracks[trackIndex]?.name ?? '');
-  return {
-    clips,
-    clipsInTile: clips.slice(...findClipIndexRange(clips, tile)),
+  const [firstIndex, endIndex] = findClipIndexRange(clips, tile);
+  const labels = clips.slice(firstIndex, endIndex).map((clip, offset) => ({
+    clip,
     trackName,
-    frame: { top: trackIndex * layout.laneHeight, height: layout.laneHeight },
-  };
+    inset: getLabelInset(clip, clips[firstIndex + offset - 1], tile.pixelsPerBeat),
+  }));
+  const frame = { top: trackIndex * layout.laneHeight, height: layout.laneHeight };
+  return { clips, labels, frame };
 }
 
 const isPinned = (clip: Clip, tile: Tile) => clip.lengthBeats * tile.pixelsPerBeat > TILE_WIDTH;
@@ -41,15 +43,15 @@ const isPinned = (clip: Clip, tile: Tile) => clip.lengthBeats * tile.pixelsPerBe
 export function TrackLane({ trackIndex, tile }: TrackLaneProps) {
   const { session } = useTimeline();
   const color = getPaletteColor(useColors(), trackIndex);
-  const { clips, clipsInTile, trackName, frame } = useLane({ trackIndex, tile });
+  const { clips, labels, frame } = useLane({ trackIndex, tile });
   const isAudible = useProject(session, ({ tracks }) => {
     const track = tracks[trackIndex];
     return track !== undefined && isTrackAudible(track, tracks);
   });
-  if (clipsInTile.length === 0) return null;
+  if (labels.length === 0) return null;
 
-  const labelledClips = clipsInTile.filter(
-    (clip) =>
+  const ownLabels = labels.filter(
+    ({ clip }) =>
       clip.startBeat >= tile.startBeat &&
       clip.lengthBeats * tile.pixelsPerBeat >= MIN_LABELLED_WIDTH &&
       !isPinned(clip, tile),
@@ -59,8 +61,8 @@ export function TrackLane({ trackIndex, tile }: TrackLaneProps) {
       <View aria-hidden style={[styles.artwork, !isAudible && styles.silent]}>
         <ClipArtwork clips={clips} tile={tile} color={color} />
       </View>
-      {labelledClips.map((clip) => (
-        <ClipLabel key={clip.id} clip={clip} trackName={trackName} tile={tile} />
+      {ownLabels.map((label) => (
+        <ClipLabel key={label.clip.id} tile={tile} {...label} />
       ))}
     </View>
   );
@@ -68,13 +70,13 @@ export function TrackLane({ trackIndex, tile }: TrackLaneProps) {
 
 /** The labels of a track's wide clips. `tile` spans all mounted tiles. */
 export function PinnedLabels({ trackIndex, tile }: TrackLaneProps) {
-  const { clipsInTile, trackName, frame } = useLane({ trackIndex, tile });
+  const { labels, frame } = useLane({ trackIndex, tile });
   return (
     <View style={[styles.lane, frame]}>
-      {clipsInTile
-        .filter((clip) => isPinned(clip, tile))
-        .map((clip) => (
-          <PinnedClipLabel key={clip.id} clip={clip} trackName={trackName} />
+      {labels
+        .filter(({ clip }) => isPinned(clip, tile))
+        .map((label) => (
+          <PinnedClipLabel key={label.clip.id} {...label} />
         ))}
     </View>
   );

@@ -55,5 +55,5 @@ const useStyles = createThemedStyles((colors) => ({
     width: MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
   },
-  thumb: { width: 3, borderRadius: 2, backgroundColor: addAlpha(colors.textSecondary, 0.4) },
+  thumb: { width: 3, borderRadius: 2, backgroundColor: addAlpha(colors.textSecondary, 0.3) },
 }));
