@@ -2,6 +2,7 @@
 
 import { TextInput } from 'react-native';
 
+import { startHost } from './host';
 import { showStartupMessage } from './page/startupMessage';
 import { startPreview } from './startPreview';
 
@@ -14,7 +15,7 @@ async function startPage(): Promise<void> {
     showStartupMessage('Open this page through localhost or HTTPS, which audio and storage need.');
     return;
   }
-  await startPreview();
+  await (location.pathname === '/host.html' ? startHost() : startPreview());
 }
 
 startPage().catch((error: unknown) => {
