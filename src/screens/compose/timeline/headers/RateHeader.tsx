@@ -44,7 +44,7 @@ function MultiplierReadout({ playheadBeat }: RateHeaderProps) {
   }, 1);
   return (
     <AppText
-      testID="rate-readout"
+      testID="multiplier-readout"
       variant="title"
       color="accentText"
       isNumeric
