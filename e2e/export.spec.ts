@@ -112,6 +112,15 @@ test('the loop is exported at the chosen sample rate, in time and in tune', asyn
   expect(measurePitchHz({ samples, sampleRate: 44_100 })).toBeCloseTo(220, 1);
 });
 
+test('a MIDI mode that leaves out every voice cannot be exported', async ({ page, touch }) => {
+  await importFile(page, touch, createToneFile(4));
+  await openExportSheet(page);
+  await chooseOption(page, 'MIDI file');
+  await chooseOption(page, 'Rhythmic');
+  await expect(getExportSheet(page)).toContainText('No notes to export');
+  await expect(page.getByRole('button', { name: 'Export MIDI' })).toBeDisabled();
+});
+
 test('Cancel leaves no file', async ({ page, touch }) => {
   await importFile(page, touch, LONG_FILE);
   await openExportSheet(page);

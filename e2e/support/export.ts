@@ -36,6 +36,7 @@ export async function openExportSheet(page: Page) {
 
 export async function chooseOption(page: Page, name: string) {
   await getExportSheet(page).getByRole('radio', { name }).tap();
+  await expect(getExportSheet(page)).not.toContainText('estimating');
   await waitForSheetToSettle(page);
 }
 

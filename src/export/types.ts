@@ -42,6 +42,8 @@ export interface ExportPlan {
   /** An upper bound of the file's size. */
   requiredBytes: number;
   notices: ExportNotice[];
+  /** True for a MIDI file that would hold its tracks but no note. */
+  hasNoNotes?: boolean;
   /** Returns early, without an error, once the signal that made the plan is aborted. */
   write(writer: FileWriter, onProgress: (fraction: number) => void): Promise<void>;
 }

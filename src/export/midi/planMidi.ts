@@ -79,6 +79,7 @@ export async function planMidi(
       estimatedBytes: TYPICAL_HEADER_BYTES + Math.round(eventCount * TYPICAL_EVENT_BYTES),
       requiredBytes: MAX_HEADER_BYTES + eventCount * MAX_EVENT_BYTES,
       notices: assignment.usesPorts ? [...omissionNotices, PORTS_NOTICE] : omissionNotices,
+      hasNoNotes: eventCount === 0,
       async write(writer, onProgress) {
         const encoder = new MidiFileEncoder(project, range, assignment);
         let encodedCount = 0;

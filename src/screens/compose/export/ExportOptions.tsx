@@ -38,12 +38,20 @@ interface ExportOptionsProps {
   request: ExportRequest;
   hasSelection: boolean;
   isLocked: boolean;
+  /** Leaves out the miniature and its hint, so that the Export button fits a short window. */
+  isCompact: boolean;
   onChange(changes: Partial<ExportChoices>): void;
 }
 
-export function ExportOptions({ request, hasSelection, isLocked, onChange }: ExportOptionsProps) {
+export function ExportOptions({
+  request,
+  hasSelection,
+  isLocked,
+  isCompact,
+  onChange,
+}: ExportOptionsProps) {
   const { project, format, range } = request;
-  const hasClips = project.tracks.some((track) => track.clips.length > 0);
+  const hasPreview = !isCompact && project.tracks.some((track) => track.clips.length > 0);
   const flexBasis = CONTROL_WIDTH * Math.min(useFontScale(), COMPACT_MAX_FONT_SCALE);
   const controlStyle = { flexBasis, flexGrow: 1, flexShrink: 1 };
   return (
@@ -88,7 +96,7 @@ export function ExportOptions({ request, hasSelection, isLocked, onChange }: Exp
         />
       ) : (
         <>
-          <Divider />
+          {!isCompact && <Divider />}
           <View style={styles.group}>
             <SettingRow title="Range" description={formatRange(getExportRange(request))}>
               <SegmentedControl<ExportChoices['scope']>
@@ -102,8 +110,8 @@ export function ExportOptions({ request, hasSelection, isLocked, onChange }: Exp
                 style={controlStyle}
               />
             </SettingRow>
-            {hasClips && <RangePreview project={project} range={range} />}
-            {hasClips && !hasSelection && (
+            {hasPreview && <RangePreview project={project} range={range} />}
+            {hasPreview && !hasSelection && (
               <AppText variant="caption" color="textSecondary">
                 To export a part, first select it with Loop.
               </AppText>

@@ -25,8 +25,12 @@ function describeContent(request: ExportRequest): string {
 
 function describePlan(request: ExportRequest, result: PlanResult | null): StatusDescription {
   if (result && !result.ok) return { tone: 'empty', ...result.problem };
+  if (result?.plan.hasNoNotes) {
+    return { tone: 'empty', title: 'No notes to export', message: 'Choose another mode or range.' };
+  }
   const size = result ? `about ${formatBytes(result.plan.estimatedBytes)}` : 'estimating size…';
-  const message = `${describeContent(request)} • ${size}`;
+  // No-break spaces keep the size on one line.
+  const message = `${describeContent(request)} • ${size.replaceAll(' ', '\u00a0')}`;
   return { tone: 'file', title: getExportFileName(request), message };
 }
 

@@ -1,6 +1,5 @@
 import type { MidiMode } from '@/audio/types';
 import { BEATS_PER_BAR } from '@/constants/limits';
-import { BEAT_EPSILON } from '@/domain/project/mixing';
 import { formatPosition } from '@/domain/project/positions';
 import type { BeatRange, Project } from '@/domain/project/types';
 import {
@@ -23,14 +22,6 @@ export const DEFAULT_CHOICES: ExportChoices = {
   midiMode: 'auto',
   scope: 'project',
 };
-
-/** The part of `selection` inside the project, or null if there is none. */
-export function clampSelection(selection: BeatRange | null, project: Project): BeatRange | null {
-  if (!selection) return null;
-  const { startBeat } = selection;
-  const endBeat = Math.min(selection.endBeat, project.lengthBeats);
-  return endBeat - startBeat > BEAT_EPSILON ? { startBeat, endBeat } : null;
-}
 
 export function createRequest(
   project: Project,

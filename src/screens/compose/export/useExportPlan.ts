@@ -2,15 +2,22 @@ import { useEffect, useState } from 'react';
 
 import type { AudioEngine } from '@/audio/types';
 import { planExport } from '@/export/planExport';
-import type { ExportRequest, PlanResult } from '@/export/types';
+import type { ExportNotice, ExportRequest, PlanResult } from '@/export/types';
 
 interface PlanEntry {
   key: string;
   result: PlanResult;
 }
 
-/** Plans `request` in the background. Returns null until the plan is known, or if planning fails. */
-export function useExportPlan(engine: AudioEngine, request: ExportRequest): PlanResult | null {
+interface PlanState {
+  /** Null until the plan is known, or if planning fails. */
+  result: PlanResult | null;
+  /** Those of the last MIDI plan until the next is known, so that the sheet resizes only once. */
+  notices: ExportNotice[];
+}
+
+/** Plans `request` in the background. */
+export function useExportPlan(engine: AudioEngine, request: ExportRequest): PlanState {
   const [entry, setEntry] = useState<PlanEntry | null>(null);
   const { project, format, sampleRate, midiMode } = request;
   const { startBeat, endBeat } = request.range ?? {};
@@ -27,5 +34,8 @@ export function useExportPlan(engine: AudioEngine, request: ExportRequest): Plan
     return () => controller.abort();
   }, [engine, key, project, format, sampleRate, midiMode, startBeat, endBeat]);
 
-  return entry?.key === key ? entry.result : null;
+  return {
+    result: entry?.key === key ? entry.result : null,
+    notices: format === 'midi' && entry?.result.ok ? entry.result.plan.notices : [],
+  };
 }

@@ -51,7 +51,7 @@ export function useProjectImport(onImported: (project: Project) => void): Projec
     dialogs.confirm({
       title: 'Can’t import this file',
       message: result.message,
-      confirmTitle: 'Choose another',
+      confirmTitle: 'Try another',
       confirmVariant: 'primary',
       onConfirm: () => void importProject(),
     });
