@@ -42,8 +42,9 @@ test('options', async ({ page, touch, saveScreenshot }) => {
   await chooseOption(page, 'Selection');
   await saveScreenshot('export-selection');
   await chooseOption(page, 'MIDI file');
-  await chooseOption(page, 'Pitched');
   await saveScreenshot('export-midi');
+  await chooseOption(page, 'Pitched');
+  await saveScreenshot('export-midi-no-notes');
   await chooseOption(page, 'Project file');
   await saveScreenshot('export-project');
 });

@@ -15,7 +15,7 @@ import { createNodeFileStorage } from '../../dev/files/nodeFileStorage';
 import { type RenderArguments, resolveRange } from './renderArguments';
 
 /** Throws an error whose message names the file and what is wrong with it. */
-export function readProjectFile(filePath: string): Project {
+function readProjectFile(filePath: string): Project {
   const stats = fs.statSync(filePath, { throwIfNoEntry: false });
   if (!stats || stats.isDirectory()) throw new Error(`${filePath}: No such file.`);
   if (stats.size > MAX_PROJECT_FILE_BYTES)

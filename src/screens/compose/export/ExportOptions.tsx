@@ -38,7 +38,7 @@ interface ExportOptionsProps {
   request: ExportRequest;
   hasSelection: boolean;
   isLocked: boolean;
-  /** Leaves out the miniature and its hint, so that the Export button fits a short window. */
+  /** Leaves out the miniature, so that the Export button fits a short window. */
   isCompact: boolean;
   onChange(changes: Partial<ExportChoices>): void;
 }
@@ -51,7 +51,7 @@ export function ExportOptions({
   onChange,
 }: ExportOptionsProps) {
   const { project, format, range } = request;
-  const hasPreview = !isCompact && project.tracks.some((track) => track.clips.length > 0);
+  const hasClips = project.tracks.some((track) => track.clips.length > 0);
   const flexBasis = CONTROL_WIDTH * Math.min(useFontScale(), COMPACT_MAX_FONT_SCALE);
   const controlStyle = { flexBasis, flexGrow: 1, flexShrink: 1 };
   return (
@@ -110,8 +110,8 @@ export function ExportOptions({
                 style={controlStyle}
               />
             </SettingRow>
-            {hasPreview && <RangePreview project={project} range={range} />}
-            {hasPreview && !hasSelection && (
+            {hasClips && !isCompact && <RangePreview project={project} range={range} />}
+            {hasClips && !hasSelection && (
               <AppText variant="caption" color="textSecondary">
                 To export a part, first select it with Loop.
               </AppText>
