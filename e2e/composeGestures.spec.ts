@@ -51,14 +51,11 @@ test.describe('moving a clip', () => {
 
   test('a clip held at the edge scrolls the view along', async ({ page, compose, touch }) => {
     const from = await getPointIn(compose.getClip('A'));
-    const farBarNumber = compose.surface.getByText('12', { exact: true });
-    await touch.holdAndDrag(
-      { from, to: { x: 385, y: from.y } },
-      { beforeRelease: () => farBarNumber.waitFor() },
-    );
+    const waitForBar8 = () => expect(page.getByTestId('drag-readout')).toHaveText(/^([89]|\d\d+):/);
+    await touch.holdAndDrag({ from, to: { x: 385, y: from.y } }, { beforeRelease: waitForBar8 });
 
     await expect(
-      page.getByRole('button', { name: /^A, Track 1, bar ([6-9]|\d\d+),/ }),
+      page.getByRole('button', { name: /^A, Track 1, bar ([89]|\d\d+),/ }),
     ).toBeInViewport();
   });
 
@@ -195,6 +192,19 @@ test.describe('playback', () => {
     const { commitCount } = await recordRenders(page, () => page.waitForTimeout(3000));
     expect(commitCount).toBeLessThan(30);
   });
+});
+
+test('a double tap on Delete removes one clip and leaves the lane below alone', async ({
+  compose,
+  touch,
+}) => {
+  await compose.tapButton('Add track');
+  await compose.tapButton('Add track');
+  await compose.selectClip('A');
+  await touch.doubleTap(compose.getButton('Delete clip'));
+
+  await expect(compose.clips).toHaveText(['B']);
+  await expect(compose.ratePoints).toHaveCount(1);
 });
 
 test('a turn of a volume knob is one undo step and scrolls nothing', async ({

@@ -67,7 +67,7 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
       <View testID="timeline" style={styles.timeline}>
         <HeaderColumn limits={limits} playheadBeat={playheadBeat} />
         <GestureDetector gesture={gesture}>
-          <View testID="timeline-surface" collapsable={false} style={styles.surface}>
+          <View testID="timeline-surface" collapsable={false} tabIndex={-1} style={styles.surface}>
             {tileWindow && <Ruler tileWindow={tileWindow} />}
             <PlayheadElement playheadBeat={playheadBeat} limits={limits} />
             <View style={styles.lanes}>

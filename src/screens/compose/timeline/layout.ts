@@ -12,7 +12,7 @@ const MIN_WIDTH_WITH_WIDE_HEADERS = 600;
 /** A narrow header stacks the name, the knobs, and mute and solo; a wide one has two columns. */
 const NARROW = { headerWidth: 100, laneHeight: { min: 116, max: 116 } };
 const WIDE = { headerWidth: 204, laneHeight: { min: 72, max: 124 } };
-const RATE_LANE_HEIGHT = { min: 104, max: 168 };
+const RATE_LANE_HEIGHT = { min: 124, max: 168 };
 const RATE_LANE_INSET = 12;
 const LOG_MULTIPLIER_SPAN = Math.log(MULTIPLIER_RANGE.max / MULTIPLIER_RANGE.min);
 

@@ -33,6 +33,11 @@ describe('a clip’s pattern', () => {
     );
   });
 
+  it('stays dotted where pulses are too close to draw singly', () => {
+    const { dots, lines } = getClipPaths([buildClipAtRate(19)], context, tile, HEIGHT);
+    expect([listStartXs(dots).length, lines]).toEqual([20, '']);
+  });
+
   it('is one line for a tone', () => {
     const { dots, lines } = getClipPaths([buildClipAtRate(220)], context, tile, HEIGHT);
     expect([dots, listStartXs(lines).length]).toEqual(['', 1]);

@@ -10,14 +10,14 @@ import { getTileX, type Tile } from './tiles';
 
 /** Onsets are interpolated within columns of this width. */
 const COLUMN_WIDTH = 8;
-/** Closer onsets are drawn as a line, as tones are. */
-const MIN_DOT_SPACING = 3.4;
+/** Closer pulses are drawn at this spacing, so that they still differ from a tone. */
+const MIN_DOT_SPACING = 4;
 /** An onset on a clip's edge is drawn this far inside. */
 const EDGE_INSET = 2.5;
 /** Covers a dot that straddles two tiles. */
 const TILE_OVERLAP = 8;
 const MAX_ROW_COUNT = 8;
-const PHASE_EPSILON = 1e-6;
+const EPSILON = 1e-6;
 
 export interface PatternPaths {
   /** One short stroke for each pulse. */
@@ -56,22 +56,32 @@ function getColumns(clip: Clip, context: RateContext, tile: Tile): Column[] {
   return columns;
 }
 
+/** Where the dots of a voice with `ratio` lie within a column. */
+function getDotXs({ startX, endX, startPhase, endPhase }: Column, ratio: number): number[] {
+  const pulseSpacing = (endX - startX) / ((endPhase - startPhase) * ratio);
+  const isDense = pulseSpacing < MIN_DOT_SPACING;
+  const spacing = isDense ? MIN_DOT_SPACING : pulseSpacing;
+  // A dot lies wherever this count is whole.
+  const startCount = isDense ? startX / spacing : startPhase * ratio;
+  const endCount = startCount + (endX - startX) / spacing;
+
+  const dotXs: number[] = [];
+  for (let count = Math.ceil(startCount - EPSILON); count < endCount - EPSILON; count++) {
+    dotXs.push(startX + (count - startCount) * spacing);
+  }
+  return dotXs;
+}
+
 function getRowPaths(columns: Column[], ratio: number, y: number, limitX: (x: number) => number) {
   const paths: PatternPaths = { dots: '', lines: '' };
   let isLineOpen = false;
-  for (const { startX, endX, startPhase, endPhase, durationSeconds } of columns) {
-    const pulseCount = (endPhase - startPhase) * ratio;
-    const spacing = (endX - startX) / pulseCount;
-    const isLine = spacing < MIN_DOT_SPACING || isTone(pulseCount / durationSeconds);
+  for (const column of columns) {
+    const isLine = isTone(((column.endPhase - column.startPhase) * ratio) / column.durationSeconds);
     if (isLine) {
-      if (!isLineOpen) paths.lines += `M${formatPoint(limitX(startX), y)}`;
-      paths.lines += `H${Math.round(limitX(endX))}`;
+      if (!isLineOpen) paths.lines += `M${formatPoint(limitX(column.startX), y)}`;
+      paths.lines += `H${Math.round(limitX(column.endX))}`;
     } else {
-      const firstPulse = Math.ceil(startPhase * ratio - PHASE_EPSILON);
-      for (let pulse = firstPulse; pulse < endPhase * ratio - PHASE_EPSILON; pulse++) {
-        const x = startX + (pulse - startPhase * ratio) * spacing;
-        paths.dots += `M${formatPoint(limitX(x), y)}h.1`;
-      }
+      for (const x of getDotXs(column, ratio)) paths.dots += `M${formatPoint(limitX(x), y)}h.1`;
     }
     isLineOpen = isLine;
   }

@@ -142,10 +142,10 @@ function createHold({ controller, touch, onHoldEmptyLane }: TimelineGestureOptio
       if (mode !== 'undecided') return;
       const point = getTimelinePoint(controller.viewport, start);
       const target = getItemTarget(controller, point);
+      scheduleOnRN(playSelectionHaptic);
       if (!target) return;
       setMode(touch, 'drag');
       startDrag(controller, target, start);
-      scheduleOnRN(playSelectionHaptic);
     })
     .onEnd((_event, hasSucceeded) => {
       'worklet';

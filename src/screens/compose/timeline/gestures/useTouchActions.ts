@@ -1,7 +1,10 @@
+import { useEffect, useRef } from 'react';
+
 import { createId } from '@/domain/common/id';
 import { moveClip, moveClipHandle } from '@/domain/project/clipEdits';
 import { getHandleBeat } from '@/domain/project/clipTiming';
 import { moveRatePoint } from '@/domain/project/rateLane';
+import type { ProjectSession } from '@/store/compose/projectSession';
 import { useSettings } from '@/store/settingsStore';
 
 import { useProjectEdit } from '../../project/useProjectEdit';
@@ -11,11 +14,30 @@ import { getSnappedMultiplier } from './draft';
 import { findTrackIndex } from './hitTest';
 import type { Draft, DragTarget, TimelinePoint } from './types';
 
+const REPEATED_TAP_MS = 300;
+
+/**
+ * Returns a function that tells whether the selection has only just changed. The second half of a
+ * double tap on Delete or Insert finds its button gone, and must not act on the lane below.
+ */
+function useRepeatedTapCheck({ selection }: ProjectSession): () => boolean {
+  const changedAtMs = useRef(0);
+  useEffect(
+    () =>
+      selection.subscribe(({ selectedId }, previous) => {
+        if (selectedId !== previous.selectedId) changedAtMs.current = Date.now();
+      }),
+    [selection],
+  );
+  return () => Date.now() - changedAtMs.current < REPEATED_TAP_MS;
+}
+
 /** What taps, holds and finished drags do to the project. */
 export function useTouchActions({ session, layout, clipActions }: TimelineContextValue) {
   const applyEdit = useProjectEdit(session);
   const ratePointActions = useRatePointActions(session);
   const isSnapEnabled = useSettings((settings) => settings.isSnapEnabled);
+  const isRepeatedTap = useRepeatedTapCheck(session);
   const { selection } = session;
 
   function getTrackIdAt(y: number | null): string | null {
@@ -37,8 +59,9 @@ export function useTouchActions({ session, layout, clipActions }: TimelineContex
   }
 
   function handleTap({ beat, y }: TimelinePoint, target: DragTarget | null) {
-    if (y === null) session.seek(beat);
-    else if (target?.kind === 'move') clipActions.openEditor(target.id);
+    if (y === null) return session.seek(beat);
+    if (isRepeatedTap()) return;
+    if (target?.kind === 'move') clipActions.openEditor(target.id);
     else if (target?.kind === 'ratePoint') selection.setState({ selectedId: target.id });
     else tapEmptyLane(beat, y);
   }

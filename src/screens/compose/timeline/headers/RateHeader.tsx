@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/tokens';
 import { roundToStep } from '@/domain/common/math';
 import { formatMultiplier, getMultiplier } from '@/domain/project/rateLane';
 import { useProject } from '@/store/compose/projectSession';
+import { createThemedStyles } from '@/theme/theme';
 
 import { useRatePointActions } from '../../project/useRatePointActions';
 import { useTimeline } from '../timelineContext';
@@ -19,11 +20,12 @@ interface RateHeaderProps {
 
 export function RateHeader({ playheadBeat }: RateHeaderProps) {
   const { session, layout } = useTimeline();
+  const styles = useStyles();
   const { addAtPlayhead } = useRatePointActions(session);
   const headerStyle = layout.hasWideHeaders ? styles.wide : styles.narrow;
   return (
-    <View style={[headerStyle, { height: layout.rateLaneHeight }]}>
-      <View accessible>
+    <View style={[styles.header, headerStyle, { height: layout.rateLaneHeight }]}>
+      <View accessible style={styles.readout}>
         <AppText variant="label" isCompact>
           Rate
         </AppText>
@@ -55,14 +57,16 @@ function MultiplierReadout({ playheadBeat }: RateHeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  narrow: { paddingTop: SPACING.gap, paddingLeft: SPACING.gap, paddingRight: SPACING.xs, gap: 2 },
+const useStyles = createThemedStyles((colors) => ({
+  header: { borderBottomWidth: 1, borderColor: colors.divider },
+  narrow: { paddingTop: SPACING.gap, paddingHorizontal: 6, gap: SPACING.xs },
+  readout: { paddingLeft: 6 },
   wide: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     paddingTop: SPACING.gap,
-    paddingLeft: SPACING.screen,
+    paddingLeft: 6,
     paddingRight: SPACING.gap,
   },
-});
+}));

@@ -9,7 +9,7 @@ import { type Tile, TILE_WIDTH } from '../drawing/tiles';
 import { useTimeline } from '../timelineContext';
 
 export const CLIP_FILL_OPACITY = 0.22;
-const DOT_SIZE = 3.6;
+const DOT_SIZE = 3.2;
 const LINE_WIDTH = 2;
 
 interface ClipArtworkProps {

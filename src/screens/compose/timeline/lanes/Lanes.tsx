@@ -19,6 +19,10 @@ export function Lanes({ tileWindow }: { tileWindow: TileWindow }) {
   const { pixelsPerBeat, firstIndex, lastIndex } = tileWindow;
   const { endBeat } = getTile(lastIndex, pixelsPerBeat);
   const mountedSpan = { ...getTile(firstIndex, pixelsPerBeat), endBeat };
+  const laneBottoms = [
+    ...listIndices(layout.trackCount).map((index) => (index + 1) * layout.laneHeight),
+    layout.contentHeight,
+  ];
 
   return (
     <>
@@ -30,11 +34,8 @@ export function Lanes({ tileWindow }: { tileWindow: TileWindow }) {
       {listIndices(layout.trackCount).map((trackIndex) => (
         <PinnedLabels key={trackIndex} trackIndex={trackIndex} tile={mountedSpan} />
       ))}
-      {listIndices(layout.trackCount).map((trackIndex) => (
-        <View
-          key={trackIndex}
-          style={[styles.separator, { top: (trackIndex + 1) * layout.laneHeight - 1 }]}
-        />
+      {laneBottoms.map((bottom) => (
+        <View key={bottom} style={[styles.separator, { top: bottom - 1 }]} />
       ))}
     </>
   );
