@@ -33,7 +33,7 @@ export function DialogProvider({ initialMessage, children }: DialogProviderProps
 }
 
 function Underlay({ children }: { children: ReactNode }) {
-  const isCovered = useDialogState((state) => state.openSheetCount > 0);
+  const isCovered = useDialogState((state) => state.openSheetIds.length > 0);
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.underlay}>
       {children}

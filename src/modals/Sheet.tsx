@@ -6,16 +6,8 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import {
-  createContext,
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useRef,
-  useState,
-} from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useEffect, useId, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -24,7 +16,7 @@ import { RADIUS, SPACING } from '@/constants/tokens';
 import { useContainerSize } from '@/hooks/useContainerSize';
 import { addAlpha, createThemedStyles } from '@/theme/theme';
 
-import { useDialogStore } from './dialogStore';
+import { useSheetStack } from './useSheetStack';
 
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['92%'];
@@ -76,29 +68,6 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-/** Registers an open sheet with the dialog store and with Android's back action. */
-function useOpenSheet(isOpen: boolean, onClose: () => void) {
-  const store = useDialogStore();
-  const handleBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!isOpen) return;
-    const addToCount = (change: number) =>
-      store.setState((state) => ({ openSheetCount: state.openSheetCount + change }));
-    addToCount(1);
-    return () => addToCount(-1);
-  }, [isOpen, store]);
-
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBack);
-    return () => subscription.remove();
-  }, [isOpen]);
-}
-
 function SheetPanel(props: SheetProps) {
   const { isOpen, title, icon, accessory, isLocked, isTall, onClose, children } = props;
   const styles = useStyles();
@@ -106,7 +75,7 @@ function SheetPanel(props: SheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const [{ width }, onLayout] = useContainerSize();
   const [isSettled, setIsSettled] = useState(false);
-  useOpenSheet(isOpen, onClose);
+  const isTopSheet = useSheetStack(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen) return;
@@ -129,8 +98,8 @@ function SheetPanel(props: SheetProps) {
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isTopSheet}
+      aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
       onLayout={onLayout}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

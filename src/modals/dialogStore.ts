@@ -64,8 +64,8 @@ export interface DialogState {
   entries: { id: number; dialog: Dialog }[];
   openId: number | null;
   toast: { id: number; message: string } | null;
-  /** Counts every open sheet, dialogs included. The app behind them is hidden from screen readers. */
-  openSheetCount: number;
+  /** Every open sheet, dialogs included, from the bottom up. A screen reader reaches only the last. */
+  openSheetIds: string[];
   dialogs: Dialogs;
   /** Closes the dialog, then runs `action`. A repeated tap finds it closed and does nothing. */
   closeDialog(id: number, action?: () => void): void;
@@ -84,7 +84,7 @@ export function createDialogStore(): StoreApi<DialogState> {
       entries: [],
       openId: null,
       toast: null,
-      openSheetCount: 0,
+      openSheetIds: [],
       dialogs: {
         confirm: (options) => openDialog({ kind: 'confirm', ...options }),
         prompt: (options) => openDialog({ kind: 'prompt', ...options }),

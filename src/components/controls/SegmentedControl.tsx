@@ -10,11 +10,14 @@ import { playSelectionHaptic } from '../haptics';
 import { Touchable } from './Touchable';
 
 const INDICATOR_INSET = 4;
+const MIN_WIDTH_WITH_FULL_LABEL = 108;
 const SLIDE_DURATION_MS = 180;
 
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
+  /** Shown instead of `label` in a narrow segment. */
+  shortLabel?: string;
   isDisabled?: boolean;
 }
 
@@ -75,7 +78,7 @@ export function SegmentedControl<Value extends string | number>({
             isCompact
             isCentered
           >
-            {option.label}
+            {(segmentWidth < MIN_WIDTH_WITH_FULL_LABEL && option.shortLabel) || option.label}
           </AppText>
         </Touchable>
       ))}

@@ -1,4 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
+import { Icon } from '../Icon';
 
 interface ScreenHeaderProps {
   title: string;
@@ -28,9 +30,12 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const text = (
     <>
-      <AppText variant="heading" role="heading" numberOfLines={1} isCompact>
-        {title}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText variant="heading" role="heading" numberOfLines={1} isCompact style={styles.title}>
+          {title}
+        </AppText>
+        {titleAction && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
+      </View>
       {subtitle !== undefined && (
         <AppText variant="caption" color="textSecondary" numberOfLines={1} isCompact>
           {subtitle}
@@ -56,5 +61,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: SPACING.xs },
   inset: { paddingLeft: SPACING.screen + SPACING.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexShrink: 1 },
   text: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -16,9 +16,9 @@ import { usePlugin } from '@/store/plugin/pluginStore';
 import { createThemedStyles } from '@/theme/theme';
 
 const OUTPUT_MODE_OPTIONS: SegmentOption<OutputMode>[] = [
-  { value: 'internal', label: 'Internal sound' },
-  { value: 'rhythmicMidi', label: 'Rhythmic MIDI' },
-  { value: 'pitchedMidi', label: 'Pitched MIDI' },
+  { value: 'internal', label: 'Internal sound', shortLabel: 'Internal' },
+  { value: 'rhythmicMidi', label: 'Rhythmic MIDI', shortLabel: 'Rhythmic' },
+  { value: 'pitchedMidi', label: 'Pitched MIDI', shortLabel: 'Pitched' },
 ];
 
 export function OutputModeControl() {

@@ -20,7 +20,7 @@ const MIN_WIDTH_WITH_REDO = 400;
 
 function describeStatus(status: PluginStatus | null): string {
   if (!status) return 'Waiting for the host';
-  const tempo = `${formatNumber(status.tempoBpm, 1)} bpm`;
+  const tempo = `${formatNumber(status.tempoBpm, 1)}\u00a0bpm`;
   const transport = TRANSPORT_LABELS[status.hostTransport];
   if (!status.isFallbackTempo) return `${transport} • ${tempo}`;
   const fallback = `No host tempo, using the project tempo: ${tempo}`;
