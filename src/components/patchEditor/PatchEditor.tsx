@@ -2,13 +2,13 @@ import Layers from 'lucide-react-native/icons/layers';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import { SPACING } from '@/constants/tokens';
 import { type Size, useContainerSize } from '@/hooks/useContainerSize';
 import { useFontScale } from '@/theme/fontScale';
 
 import { Card } from '../layout/Card';
+import { FadingScrollView } from '../layout/FadingScrollView';
 import type { Motion } from '../rings/RingMotion';
 import { ChordChips, VoicingControl } from './ChordControls';
 import { RateCard } from './RateCard';
@@ -54,7 +54,7 @@ function StackedLayout({ size, ...props }: LayoutProps) {
   const hasTwoColumns = size.width / useFontScale() >= MIN_TWO_COLUMN_WIDTH;
   const ringsHeight = Math.max(MIN_RINGS_SIZE, size.height * STACKED_RINGS_HEIGHT_FRACTION);
   return (
-    <ScrollView contentContainerStyle={styles.scrollContent} showsVerticalScrollIndicator={false}>
+    <FadingScrollView contentStyle={styles.scrollContent}>
       <View style={{ height: ringsHeight }}>
         <RingsSection {...props} />
       </View>
@@ -67,7 +67,7 @@ function StackedLayout({ size, ...props }: LayoutProps) {
           <SoundCards {...props} />
         </View>
       </View>
-    </ScrollView>
+    </FadingScrollView>
   );
 }
 
@@ -79,16 +79,11 @@ function SideBySideLayout({ size, ...props }: LayoutProps) {
         <RingsSection {...props} />
         {isTall && <RateSection {...props} />}
       </View>
-      <View style={styles.fill}>
-        <ScrollView
-          contentContainerStyle={styles.scrollContent}
-          showsVerticalScrollIndicator={false}
-        >
-          {!isTall && <RateSection {...props} />}
-          <VoiceList baseRateHz={props.ringRateHz} />
-          <SoundCards {...props} />
-        </ScrollView>
-      </View>
+      <FadingScrollView contentStyle={styles.scrollContent}>
+        {!isTall && <RateSection {...props} />}
+        <VoiceList baseRateHz={props.ringRateHz} />
+        <SoundCards {...props} />
+      </FadingScrollView>
     </View>
   );
 }
@@ -122,11 +117,7 @@ function SoundCards({ footer }: PatchEditorProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrollContent: {
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.screen,
-    paddingBottom: SPACING.gap,
-  },
+  scrollContent: { paddingHorizontal: SPACING.screen },
   stack: { gap: SPACING.gap },
   columns: { flexDirection: 'row', gap: SPACING.screen },
   secondColumn: { flex: 1, paddingTop: SPACING.xs },

@@ -67,6 +67,10 @@ export function PluginSections() {
         <ReverbControls />
       </Disclosure>
       <Divider />
+      <Disclosure title="Presets" icon={Library} summary={patchName}>
+        <PresetList />
+      </Disclosure>
+      <Divider />
       <Disclosure title="MIDI input" icon={Piano} summary={INPUT_MODES[inputMode].label}>
         <SegmentedControl
           label="Input mode"
@@ -84,10 +88,6 @@ export function PluginSections() {
           level={masterLevel}
           onChange={(level) => changeSettings({ masterLevel: level })}
         />
-      </Disclosure>
-      <Divider />
-      <Disclosure title="Presets" icon={Library} summary={patchName}>
-        <PresetList />
       </Disclosure>
     </Card>
   );

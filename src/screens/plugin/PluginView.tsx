@@ -1,12 +1,11 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/layout/Card';
+import { FadingScrollView } from '@/components/layout/FadingScrollView';
 import { VoiceList } from '@/components/patchEditor/VoiceList';
 import { SPACING } from '@/constants/tokens';
-import { useContainerSize } from '@/hooks/useContainerSize';
+import { type Size, useContainerSize } from '@/hooks/useContainerSize';
 import { createThemedStyles } from '@/theme/theme';
 
 import { MidiVoiceCaption } from './MidiVoiceCaption';
@@ -16,56 +15,65 @@ import { PluginSections } from './PluginSections';
 import { StatusLine } from './StatusLine';
 
 const MIN_TWO_COLUMN_WIDTH = 660;
-const MIN_THREE_COLUMN_WIDTH = 960;
-/** In a lower window the rings of a scrolling column come after the controls. */
-const MIN_HEIGHT_WITH_RINGS_FIRST = 520;
+const MIN_WIDTH_WITH_TOP_BAR = 960;
+const MIN_TALL_HEIGHT = 520;
 const COLUMN_RINGS_HEIGHT = 210;
 
-/** A compact Lab in one, two or three columns, above a status line that is always in view. */
+/** A compact Lab, laid out for the host's window, above a status line that is always in view. */
 export function PluginView() {
   const styles = useStyles();
-  const [{ width, height }, onLayout] = useContainerSize();
-  const areRingsFirst = height >= MIN_HEIGHT_WITH_RINGS_FIRST;
-
-  function renderColumns() {
-    if (width >= MIN_THREE_COLUMN_WIDTH) return <ThreeColumns />;
-    const rings = (
-      <View style={styles.columnRings}>
-        <PluginRings />
-      </View>
-    );
-    const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
-    return (
-      <View style={styles.columns}>
-        <Column>
-          <OutputModeControl />
-          <PitchBendNote />
-          {areRingsFirst && rings}
-          <PluginRateCard />
-          {!hasTwoColumns && <VoiceList Caption={MidiVoiceCaption} />}
-          <Card style={styles.settingsCard}>
-            <OutputSettings isInline={false} />
-          </Card>
-          <PluginSections />
-          {!areRingsFirst && rings}
-        </Column>
-        {hasTwoColumns && <VoiceColumn />}
-      </View>
-    );
-  }
-
+  const [size, onLayout] = useContainerSize();
+  const Layout = size.width >= MIN_WIDTH_WITH_TOP_BAR ? WideLayout : NarrowLayout;
   return (
     <SafeAreaView style={styles.screen}>
       <View onLayout={onLayout} style={styles.content}>
-        {width > 0 && renderColumns()}
+        {size.width > 0 && <Layout {...size} />}
       </View>
       <StatusLine />
     </SafeAreaView>
   );
 }
 
-function ThreeColumns() {
+/** One or two scrolling columns. In a low window the rings come after the controls. */
+function NarrowLayout({ width, height }: Size) {
   const styles = useStyles();
+  const isTall = height >= MIN_TALL_HEIGHT;
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
+  const voices = <VoiceList Caption={MidiVoiceCaption} />;
+  const rings = (
+    <View style={styles.columnRings}>
+      <PluginRings />
+    </View>
+  );
+  return (
+    <View style={styles.columns}>
+      <FadingScrollView>
+        <OutputModeControl />
+        <PitchBendNote />
+        {isTall && rings}
+        <PluginRateCard />
+        {!hasTwoColumns && voices}
+        <Card style={styles.settingsCard}>
+          <OutputSettings isInline={false} />
+        </Card>
+        <PluginSections />
+        {!isTall && rings}
+      </FadingScrollView>
+      {hasTwoColumns && <FadingScrollView>{voices}</FadingScrollView>}
+    </View>
+  );
+}
+
+/** A top bar over three columns, or over two with large rings in a tall window. */
+function WideLayout({ height }: Size) {
+  const styles = useStyles();
+  const isTall = height >= MIN_TALL_HEIGHT;
+  const rateControls = (
+    <>
+      <PitchBendNote />
+      <PluginRateCard />
+    </>
+  );
   return (
     <>
       <View style={styles.topBar}>
@@ -75,34 +83,22 @@ function ThreeColumns() {
         <OutputSettings isInline />
       </View>
       <View style={styles.columns}>
-        <View style={styles.ringsColumn}>
+        <View style={[styles.ringsColumn, { flex: isTall ? 1.25 : 0.78 }]}>
           <PluginRings />
+          {isTall && rateControls}
         </View>
-        <Column>
-          <PitchBendNote />
-          <PluginRateCard />
-          <PluginSections />
-        </Column>
-        <VoiceColumn />
+        {!isTall && (
+          <FadingScrollView>
+            {rateControls}
+            <PluginSections />
+          </FadingScrollView>
+        )}
+        <FadingScrollView>
+          <VoiceList Caption={MidiVoiceCaption} />
+          {isTall && <PluginSections />}
+        </FadingScrollView>
       </View>
     </>
-  );
-}
-
-function VoiceColumn() {
-  return (
-    <Column>
-      <VoiceList Caption={MidiVoiceCaption} />
-    </Column>
-  );
-}
-
-function Column({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.column}>
-      <ScrollView contentContainerStyle={styles.columnContent}>{children}</ScrollView>
-    </View>
   );
 }
 
@@ -117,9 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
   topBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   modeControl: { width: 352 },
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.screen },
-  column: { flex: 1 },
-  columnContent: { gap: SPACING.gap, paddingBottom: SPACING.xs },
-  ringsColumn: { flex: 0.78 },
+  ringsColumn: { gap: SPACING.gap, paddingBottom: SPACING.gap },
   columnRings: { height: COLUMN_RINGS_HEIGHT },
   settingsCard: { gap: 0, paddingVertical: SPACING.xs },
 }));
