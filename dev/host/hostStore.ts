@@ -16,7 +16,9 @@ import {
   type TransportSettings,
 } from './session/types';
 
-const MAX_MONITOR_ROW_COUNT = 80;
+const MAX_MONITOR_ROW_COUNT = 40;
+/** A glide sends hundreds of bends per second, far more than the page can draw one by one. */
+const MONITOR_INTERVAL_MS = 200;
 
 export interface MonitorRow extends MonitoredMessage {
   key: number;
@@ -58,6 +60,7 @@ export function createHostStore(connection: HostConnection): StoreApi<HostState>
   const { wasmModule, sendCommand } = connection;
   const plugins = new Map<number, RemotePlugin>();
   let lastInstanceId = 0;
+  const queuedRows: MonitorRow[] = [];
   let lastRowKey = 0;
   let presetLoadCount = 0;
 
@@ -65,18 +68,25 @@ export function createHostStore(connection: HostConnection): StoreApi<HostState>
     const getSelectedPlugin = () => plugins.get(get().selectedId);
     const callSelectedPlugin = (call: PluginCall) => getSelectedPlugin()?.call(call);
 
+    function queueMonitorRows(messages: MonitoredMessage[]) {
+      if (queuedRows.length === 0 && messages.length > 0) {
+        setTimeout(showQueuedRows, MONITOR_INTERVAL_MS);
+      }
+      for (const message of messages) queuedRows.push({ ...message, key: ++lastRowKey });
+    }
+
+    function showQueuedRows() {
+      const rows = [...queuedRows.splice(0).reverse(), ...get().monitorRows];
+      set({ monitorRows: rows.slice(0, MAX_MONITOR_ROW_COUNT) });
+    }
+
     connection.setReportListener(({ messages, instances, ...reportedState }, isCurrent) => {
       for (const report of instances) {
         plugins.get(report.instanceId)?.receiveReport(report, isCurrent);
       }
-      const { monitorRows, parameter } = get();
-      const rows = messages.map((message) => ({ ...message, key: ++lastRowKey })).reverse();
-      set({
-        ...reportedState,
-        monitorRows:
-          rows.length > 0 ? [...rows, ...monitorRows].slice(0, MAX_MONITOR_ROW_COUNT) : monitorRows,
-        parameterValue: getSelectedPlugin()?.mirror.getParameter(parameter.address) ?? 0,
-      });
+      queueMonitorRows(messages);
+      const parameterValue = getSelectedPlugin()?.mirror.getParameter(get().parameter.address);
+      set({ ...reportedState, parameterValue: parameterValue ?? 0 });
     });
 
     return {
@@ -128,7 +138,11 @@ export function createHostStore(connection: HostConnection): StoreApi<HostState>
       record: () => sendCommand({ method: 'record', args: [get().selectedId] }),
       playBack: () => sendCommand({ method: 'playBack', args: [get().selectedId] }),
       sendMidi: (...args) => sendCommand({ method: 'sendMidi', args }),
-      clearMonitor: () => set({ monitorRows: [] }),
+      clearMonitor() {
+        queuedRows.length = 0;
+        set({ monitorRows: [] });
+      },
+
       saveState: () => set({ savedState: getSelectedPlugin()?.mirror.saveState() }),
 
       restoreState() {

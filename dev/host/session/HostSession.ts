@@ -183,7 +183,8 @@ export class HostSession {
     events: readonly PluginMidiEvent[],
   ): void {
     for (const { frameOffset, bytes } of events) {
-      this.messages.push({ instanceId, direction, beat: this.getBeatAt(frameOffset), bytes });
+      // An event can be rounded to the frame before its step, and must not be shown before it.
+      this.messages.push({ instanceId, direction, beat: this.getBeatAt(frameOffset + 2), bytes });
     }
   }
 }

@@ -1,7 +1,5 @@
-import { MIDI_CHANNEL_COUNT } from '@/constants/limits';
-
-import type { PluginMidiEvent } from '../../engine/WasmPlugin';
-import { ALL_NOTES_OFF_CONTROLLER, CONTROL_CHANGE, getMessageType, NOTE_ON } from './midiMessages';
+import type { MidiBytes, PluginMidiEvent } from '../../engine/WasmPlugin';
+import { getChannel, getMessageType, NOTE_OFF, NOTE_ON } from './midiMessages';
 import type { RecorderActivity } from './types';
 
 /** One take of an instance's MIDI output, which can be played back into an instance. */
@@ -13,54 +11,65 @@ export class MidiRecorder {
 
   /** Their frame offsets count from the take's start. */
   private events: PluginMidiEvent[] = [];
-  private frame = 0;
+  private takeFrameCount = 0;
+  private playbackFrame = 0;
   private nextEventIndex = 0;
+  /** The note-off of each note that the playback holds, by channel. A channel holds one at most. */
+  private readonly pendingNoteOffs = new Map<number, MidiBytes>();
 
   startRecording(instanceId: number): void {
-    this.start('recording', instanceId);
+    this.activity = 'recording';
+    this.instanceId = instanceId;
     this.events = [];
+    this.takeFrameCount = 0;
     this.noteCount = 0;
   }
 
   recordBlock(events: readonly PluginMidiEvent[], frameCount: number): void {
     for (const { frameOffset, bytes } of events) {
-      this.events.push({ frameOffset: this.frame + frameOffset, bytes });
+      this.events.push({ frameOffset: this.takeFrameCount + frameOffset, bytes });
       if (getMessageType(bytes) === NOTE_ON) this.noteCount++;
     }
-    this.frame += frameCount;
+    this.takeFrameCount += frameCount;
   }
 
   startPlayback(instanceId: number): void {
-    this.start('playingBack', instanceId);
+    this.activity = 'playingBack';
+    this.instanceId = instanceId;
+    this.playbackFrame = 0;
+    this.nextEventIndex = 0;
   }
 
-  /** Returns the next block's events, and stops after the last one. */
+  /** Returns the next block's events, and stops at the take's end. */
   readBlock(frameCount: number): PluginMidiEvent[] {
+    if (this.playbackFrame >= this.takeFrameCount) return this.stop();
     const block: PluginMidiEvent[] = [];
     let event = this.events[this.nextEventIndex];
-    while (event && event.frameOffset < this.frame + frameCount) {
-      block.push({ frameOffset: event.frameOffset - this.frame, bytes: event.bytes });
+    while (event && event.frameOffset < this.playbackFrame + frameCount) {
+      block.push({ frameOffset: event.frameOffset - this.playbackFrame, bytes: event.bytes });
+      this.trackNote(event.bytes);
       event = this.events[++this.nextEventIndex];
     }
-    this.frame += frameCount;
-    if (!event) this.activity = 'idle';
+    this.playbackFrame += frameCount;
     return block;
   }
 
-  /** Returns the messages that release whatever an interrupted playback still holds. */
+  /** Returns the note-offs of the notes that the playback still holds. */
   stop(): PluginMidiEvent[] {
-    const channelCount = this.activity === 'playingBack' ? MIDI_CHANNEL_COUNT : 0;
     this.activity = 'idle';
-    return Array.from({ length: channelCount }, (_, channel) => ({
+    const events = Array.from(this.pendingNoteOffs.values(), (bytes) => ({
       frameOffset: 0,
-      bytes: [CONTROL_CHANGE | channel, ALL_NOTES_OFF_CONTROLLER, 0],
+      bytes,
     }));
+    this.pendingNoteOffs.clear();
+    return events;
   }
 
-  private start(activity: RecorderActivity, instanceId: number): void {
-    this.activity = activity;
-    this.instanceId = instanceId;
-    this.frame = 0;
-    this.nextEventIndex = 0;
+  private trackNote(bytes: MidiBytes): void {
+    const [, note] = bytes;
+    const channel = getChannel(bytes);
+    const type = getMessageType(bytes);
+    if (type === NOTE_ON) this.pendingNoteOffs.set(channel, [NOTE_OFF | (channel - 1), note, 0]);
+    if (type === NOTE_OFF) this.pendingNoteOffs.delete(channel);
   }
 }

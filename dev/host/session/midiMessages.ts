@@ -7,7 +7,6 @@ export const NOTE_ON = 0x90;
 export const CONTROL_CHANGE = 0xb0;
 export const PITCH_BEND = 0xe0;
 export const SUSTAIN_CONTROLLER = 64;
-export const ALL_NOTES_OFF_CONTROLLER = 123;
 
 export const getMessageType = ([status]: MidiBytes) => status & 0xf0;
 
