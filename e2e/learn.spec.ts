@@ -7,7 +7,7 @@ import {
   simulate,
   test as baseTest,
 } from './support';
-import { learnFixture } from './support/learn';
+import { learnFixture } from './support/LearnPage';
 
 const test = baseTest.extend(learnFixture);
 

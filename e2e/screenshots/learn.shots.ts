@@ -1,5 +1,5 @@
-import { emulateFontScale } from '../support';
-import { learnFixture } from '../support/learn';
+import { emulateFontScale, expect } from '../support';
+import { learnFixture } from '../support/LearnPage';
 import { test as baseTest } from './fixtures';
 
 /** No example of the third module has one of these answers. */
@@ -47,6 +47,7 @@ test('practice', async ({ learn, saveScreenshot }) => {
   await learn.tapButton(/^Find your threshold/);
   await saveScreenshot('learn-threshold');
   await learn.tapButton('Start');
+  await expect(learn.getButton('It’s a tone now')).toBeEnabled();
   await saveScreenshot('learn-threshold-sweep');
   await learn.tapButton('It’s a tone now');
   await saveScreenshot('learn-threshold-result');

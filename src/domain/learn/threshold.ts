@@ -5,7 +5,7 @@ import { expandRecipe } from '../patch/recipes';
 import type { Patch } from '../patch/types';
 
 /** Everyone hears pulses at the bottom of this range and a pitch at the top. */
-export const SWEEP_RANGE_HZ: NumberRange = { min: 8, max: 100 };
+const SWEEP_RANGE_HZ: NumberRange = { min: 8, max: 100 };
 export const TYPICAL_THRESHOLD_RANGE_HZ: NumberRange = { min: 20, max: 40 };
 /** The sweep passes this after about a second. An earlier tap is a repeat of the one on Start. */
 export const MIN_MARKED_RATE_HZ = 9;

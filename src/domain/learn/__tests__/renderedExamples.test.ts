@@ -44,7 +44,7 @@ async function measureVoiceRates(patch, startSeconds, measureRateHz) {
 
 describe.each(EXAMPLES)('$id', ({ patch, caption }) => {
   test(`sounds "${caption}"`, async () => {
-    const statements = caption.split(/, (?:rising|leaping) to /);
+    const statements = caption.split(/,\s(?:rising|leaping) to /);
     const startTimes = [0, ...(patch.rateCurve?.slice(1).map((point) => point.timeSeconds) ?? [])];
     expect(statements).toHaveLength(startTimes.length);
 

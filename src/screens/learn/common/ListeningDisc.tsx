@@ -23,7 +23,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: addAlpha(colors.accent, 0.16),
+    borderColor: addAlpha(colors.accentText, 0.2),
     backgroundColor: addAlpha(colors.accent, 0.05),
   },
 }));

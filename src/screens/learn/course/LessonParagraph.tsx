@@ -5,9 +5,11 @@ import { FONT_FAMILY, SPACING } from '@/constants/tokens';
 import { parseEmphasis } from '@/domain/learn/emphasis';
 
 export function LessonParagraph({ text }: { text: string }) {
+  // A no-break space keeps a figure and its unit on one line.
+  const spans = parseEmphasis(text.replaceAll(' Hz', '\u00a0Hz'));
   return (
     <AppText style={styles.paragraph}>
-      {parseEmphasis(text).map((span, index) =>
+      {spans.map((span, index) =>
         span.kind === 'plain' ? (
           span.text
         ) : (

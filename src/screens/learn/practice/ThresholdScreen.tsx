@@ -47,7 +47,7 @@ const TEXTS = {
   },
   result: {
     title: 'Your threshold',
-    message: `Many people hear the change between ${min} and ${max} Hz, and later on a small speaker. It is gradual, so this is not a hearing test.`,
+    message: `Many people hear the change from ${min} to ${max}\u00a0Hz, or later on a small speaker. This is not a hearing test.`,
   },
 };
 
@@ -144,9 +144,9 @@ function DiscButton({ title, ...props }: { title: string; isDisabled: boolean; o
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.section },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.card },
   row: { flexDirection: 'row' },
-  text: { width: '100%', maxWidth: 440, gap: SPACING.screen },
+  text: { width: '100%', maxWidth: 440, gap: SPACING.gap + 2, paddingHorizontal: SPACING.gap },
   discButton: {
     width: '100%',
     height: '100%',

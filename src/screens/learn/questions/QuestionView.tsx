@@ -2,11 +2,9 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, type ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
-import { playResultHaptic } from '@/components/haptics';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
-import { FONT_FAMILY, SPACING } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 import { clamp } from '@/domain/common/math';
 import type { Choice, Question } from '@/domain/learn/types';
 import type { Size } from '@/hooks/useContainerSize';
@@ -15,6 +13,7 @@ import type { QuestionSession } from '@/store/learn/questionSession';
 
 import { ButtonFooter } from '../common/ButtonFooter';
 import { useLearnPlayer } from '../common/useLearnPlayer';
+import { AnswerFeedback } from './AnswerFeedback';
 import { ChoiceRow, type ChoiceStatus } from './ChoiceRow';
 import { QuestionPrompt } from './QuestionPrompt';
 
@@ -47,12 +46,24 @@ function getChoiceStatus(
   return index === chosenIndex ? 'wrong' : 'other';
 }
 
-const getVerdict = (isCorrect: boolean) => (isCorrect ? 'That’s right.' : 'Not quite.');
+function getLayout({ width, height }: Size) {
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH && width > height;
+  const promptWidth = width * PROMPT_WIDTH_FRACTION;
+  const availableSize = hasTwoColumns
+    ? Math.min(promptWidth - 2 * SPACING.screen, height - PROMPT_TEXT_HEIGHT)
+    : height - STACKED_CONTENT_HEIGHT;
+  return {
+    hasTwoColumns,
+    promptWidth,
+    ringSize: Math.round(clamp(availableSize, RING_SIZE_RANGE)),
+    isCompact: height < COMPACT_CHOICES_MAX_HEIGHT,
+  };
+}
 
 /** One question, which starts to play as it appears. */
 export function QuestionView(props: QuestionViewProps) {
   const { session, question, title, subtitle, nextTitle } = props;
-  const { width, height } = props.containerSize;
+  const { hasTwoColumns, promptWidth, ringSize, isCompact } = getLayout(props.containerSize);
   const questionSound: LearnSound = { title, subtitle, patch: question.patch };
   const player = useLearnPlayer(questionSound);
   const { chosenIndex, chooseAnswer, showNextQuestion } = useStore(session);
@@ -71,22 +82,11 @@ export function QuestionView(props: QuestionViewProps) {
     AccessibilityInfo.announceForAccessibility(`${title}. ${question.question}`);
   }, [player, title, question]);
 
-  useEffect(() => {
-    if (!isAnswered) return;
-    playResultHaptic(isCorrect);
-    AccessibilityInfo.announceForAccessibility(`${getVerdict(isCorrect)} ${question.reason}`);
-  }, [isAnswered, isCorrect, question]);
-
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH && width > height;
-  const promptWidth = width * PROMPT_WIDTH_FRACTION;
-  const availableSize = hasTwoColumns
-    ? Math.min(promptWidth - 2 * SPACING.screen, height - PROMPT_TEXT_HEIGHT)
-    : height - STACKED_CONTENT_HEIGHT;
   const prompt = (
     <QuestionPrompt
       text={question.question}
       player={player}
-      ringSize={Math.round(clamp(availableSize, RING_SIZE_RANGE))}
+      ringSize={ringSize}
       isAnswered={isAnswered}
     />
   );
@@ -103,7 +103,7 @@ export function QuestionView(props: QuestionViewProps) {
               label={choice.label}
               status={getChoiceStatus(index, question.answerIndex, chosenIndex)}
               isPlaying={isAnswered && choice === playingChoice}
-              isCompact={height < COMPACT_CHOICES_MAX_HEIGHT}
+              isCompact={isCompact}
               onPress={() =>
                 isAnswered ? player.getState().toggle(getChoiceSound(choice)) : chooseAnswer(index)
               }
@@ -111,12 +111,11 @@ export function QuestionView(props: QuestionViewProps) {
           ))}
           <View style={styles.feedback}>
             {isAnswered && (
-              <AppText onLayout={() => scrollRef.current?.scrollToEnd()}>
-                <AppText color={isCorrect ? 'success' : 'error'} style={styles.verdict}>
-                  {getVerdict(isCorrect)}
-                </AppText>{' '}
-                {question.reason}
-              </AppText>
+              <AnswerFeedback
+                isCorrect={isCorrect}
+                reason={question.reason}
+                onLayout={() => scrollRef.current?.scrollToEnd()}
+              />
             )}
           </View>
         </ScrollColumn>
@@ -153,5 +152,4 @@ const styles = StyleSheet.create({
   // Two lines are reserved, so that the choices stay where they are when the reason appears.
   feedback: { minHeight: 44, paddingHorizontal: SPACING.xs },
   longButton: { paddingHorizontal: SPACING.gap },
-  verdict: { fontFamily: FONT_FAMILY.medium },
 });
