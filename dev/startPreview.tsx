@@ -4,9 +4,10 @@ import { App } from '@/App';
 import { createDatabaseService } from '@/services/database';
 
 import { acquireDatabaseLock } from './database/databaseLock';
-import { addFaultInjection } from './database/faultInjection';
+import { addFaultInjection, getRequestedStartupFault } from './database/faultInjection';
 import { createBrowserEngineModule } from './engine/browserEngineModule';
 import { createBrowserFileService } from './files/browserFileService';
+import { createFontScaleControls } from './page/fontScale';
 import { showStartupMessage } from './page/startupMessage';
 import { browserPluginLibrary } from './plugin/browserPluginLibrary';
 
@@ -16,9 +17,17 @@ export async function startPreview(): Promise<void> {
     showStartupMessage('Overpulse is open in another tab. Close that tab to continue here.'),
   );
   const { engineModule, outputControls } = await createBrowserEngineModule();
-  const { database, databaseControls } = addFaultInjection(createDatabaseService());
+  const { database, databaseControls } = addFaultInjection(
+    createDatabaseService(),
+    getRequestedStartupFault(),
+  );
   const { files, fileControls } = createBrowserFileService();
-  window.previewControls = { ...outputControls, ...databaseControls, ...fileControls };
+  window.previewControls = {
+    ...outputControls,
+    ...databaseControls,
+    ...fileControls,
+    ...createFontScaleControls(),
+  };
 
   const services = { engineModule, database, files, pluginLibrary: browserPluginLibrary };
   registerRootComponent(() => <App services={services} />);

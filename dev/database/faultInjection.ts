@@ -6,22 +6,42 @@ export interface DatabaseControls {
   setDatabaseWritesFailing(isFailing: boolean): void;
 }
 
-const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|REPLACE)\b/i;
+const STARTUP_FAULTS = ['stalled', 'unavailable', 'damaged', 'newer'] as const;
+export type StartupFault = (typeof STARTUP_FAULTS)[number];
 
-/** Wraps the real database so that a test can make its writes fail. */
-export function addFaultInjection(realDatabase: DatabaseService): {
-  database: DatabaseService;
-  databaseControls: DatabaseControls;
-} {
+const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|REPLACE)\b/i;
+const NEWER_USER_VERSION = 9999;
+
+/** Reads the page's `?database=` parameter. */
+export function getRequestedStartupFault(): StartupFault | undefined {
+  const name = new URLSearchParams(location.search).get('database');
+  return STARTUP_FAULTS.find((fault) => fault === name);
+}
+
+/**
+ * Wraps the real database so that it can fail. `startupFault` leaves the file unchanged, and lasts
+ * until the app deletes it.
+ */
+export function addFaultInjection(
+  realDatabase: DatabaseService,
+  startupFault: StartupFault | undefined,
+): { database: DatabaseService; databaseControls: DatabaseControls } {
   let areWritesFailing = false;
 
   function checkStatement(source: string): void {
+    if (startupFault === 'damaged') {
+      throw new Error('Error code 11: database disk image is malformed');
+    }
     if (areWritesFailing && WRITE_STATEMENT.test(source)) {
       throw new Error('Error code 13: database or disk is full');
     }
   }
 
   async function connect(): Promise<SqlConnection> {
+    if (startupFault === 'stalled') return new Promise(() => {});
+    if (startupFault === 'unavailable') {
+      throw new Error('Error code 14: unable to open database file');
+    }
     const connection = await realDatabase.connect();
     return {
       async execAsync(source) {
@@ -32,13 +52,23 @@ export function addFaultInjection(realDatabase: DatabaseService): {
         checkStatement(source);
         return connection.runAsync(source, params);
       },
-      getAllAsync: (source, params) => connection.getAllAsync(source, params),
+      async getAllAsync(source, params) {
+        checkStatement(source);
+        const isVersionReplaced = startupFault === 'newer' && source === 'PRAGMA user_version';
+        const query = isVersionReplaced ? `SELECT ${NEWER_USER_VERSION} AS user_version` : source;
+        return connection.getAllAsync(query, params);
+      },
       closeAsync: () => connection.closeAsync(),
     };
   }
 
+  async function deleteFile(): Promise<void> {
+    await realDatabase.deleteFile();
+    startupFault = undefined;
+  }
+
   return {
-    database: { ...realDatabase, connect },
+    database: { connect, deleteFile },
     databaseControls: {
       setDatabaseWritesFailing(isFailing) {
         areWritesFailing = isFailing;

@@ -15,6 +15,7 @@ export class LabPage {
   readonly rateSlider: Locator;
   readonly strips: Locator;
   readonly ratios: Locator;
+  readonly promptField: Locator;
 
   constructor(
     private readonly page: Page,
@@ -24,6 +25,7 @@ export class LabPage {
     this.rateSlider = this.getSlider('Base rate');
     this.strips = page.getByTestId(/^voice-strip-/);
     this.ratios = this.strips.getByLabel('ratio');
+    this.promptField = page.getByRole('dialog').getByRole('textbox');
   }
 
   getButton(name: string | RegExp): Locator {
@@ -52,9 +54,18 @@ export class LabPage {
     await expect(this.getButton('Stop')).toBeVisible();
   }
 
-  /** Types into the open prompt and taps its submit button. */
+  async openTab(name: string): Promise<void> {
+    await this.touch.tap(this.page.getByRole('tab', { name }));
+  }
+
+  async typeInPrompt(text: string): Promise<void> {
+    // Focusing the field while its sheet slides in would scroll the page.
+    await expect(this.promptField).toBeFocused();
+    await this.promptField.fill(text);
+  }
+
   async submitPrompt(text: string, submitTitle = 'Set'): Promise<void> {
-    await this.page.getByRole('dialog').getByRole('textbox').fill(text);
+    await this.typeInPrompt(text);
     await this.tapButton(submitTitle);
   }
 

@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 
+import type { StartupFault } from '../../dev/database/faultInjection';
 import type { PreviewControls } from '../../dev/previewControls';
 
 /** A development server's first bundle takes minutes on a slow machine. */
@@ -10,6 +11,16 @@ const AUTOSAVE_WAIT_MS = 2500;
 export async function openApp(page: Page, path = '/'): Promise<void> {
   await page.goto(path, { timeout: STARTUP_TIMEOUT_MS });
   await page.locator('#startup').waitFor({ state: 'detached' });
+}
+
+/** Starts the app again on the same storage, with a database that cannot be opened. */
+export async function reopenWithFault(page: Page, fault: StartupFault): Promise<void> {
+  await openApp(page, `/?database=${fault}`);
+}
+
+export async function rotateScreen(page: Page): Promise<void> {
+  const { width, height } = page.viewportSize() as ViewportSize;
+  await page.setViewportSize({ width: height, height: width });
 }
 
 export async function waitForAutosave(page: Page): Promise<void> {

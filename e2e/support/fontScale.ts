@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { simulate } from './device';
 import type { Fiber } from './renderCounter';
 
-function installFontScale(fontScale: number): void {
+function installTextScaling(fontScale: number): void {
+  // react-native-web marks each outermost Text and each TextInput with `dir`; a nested Text is a span.
+  const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
   const scaledElements = new WeakSet<Element>();
 
   /** Reads the scaling props, which react-native-web drops, from the enclosing components. */
@@ -18,8 +21,8 @@ function installFontScale(fontScale: number): void {
   }
 
   function scaleNewText(): void {
-    // react-native-web marks each outermost Text and each TextInput with a `dir` attribute.
-    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+    // Innermost first, so that no element inherits a size that is already scaled.
+    for (const element of [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].reverse()) {
       if (scaledElements.has(element)) continue;
       scaledElements.add(element);
       const scale = Math.min(fontScale, getScaleLimit(element));
@@ -35,8 +38,9 @@ function installFontScale(fontScale: number): void {
 
 /**
  * Emulates the system's font size until the page reloads. react-native-web has no such setting, so
- * this enlarges the text elements; `useWindowDimensions().fontScale` stays 1.
+ * this enlarges the text elements and tells the layouts.
  */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate(installFontScale, fontScale);
+  await simulate(page, 'setFontScale', fontScale);
+  await page.evaluate(installTextScaling, fontScale);
 }

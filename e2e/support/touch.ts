@@ -35,7 +35,7 @@ export async function getPointIn(locator: Locator, xRatio = 0.5, yRatio = 0.5): 
 }
 
 /** A sheet is laid out a few frames before it starts to slide in, so two equal frames are too few. */
-async function waitUntilAtRest(locator: Locator): Promise<void> {
+export async function waitUntilAtRest(locator: Locator): Promise<void> {
   await locator.evaluate(async (element, requiredFrameCount) => {
     let previousBox = '';
     for (let restingFrameCount = 0; restingFrameCount < requiredFrameCount;) {
@@ -73,10 +73,20 @@ export class Touch {
   }
 
   async doubleTap(target: TouchTarget): Promise<void> {
+    await this.tapRepeatedly(target, 2);
+  }
+
+  /** Taps the same point in quick succession, without waiting for the page to respond. */
+  async tapRepeatedly(target: TouchTarget, tapCount: number): Promise<void> {
     const point = await resolveStartPoint(target);
-    const firstTap = this.tap(point);
-    await sleep(3 * TAP_DURATION_MS);
-    await Promise.all([firstTap, this.tap(point)]);
+    const acknowledgements = [];
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
+      acknowledgements.push(this.dispatch('touchStart', [point]));
+      await sleep(TAP_DURATION_MS);
+      acknowledgements.push(this.dispatch('touchEnd', []));
+      await sleep(TAP_DURATION_MS);
+    }
+    await Promise.all(acknowledgements);
   }
 
   async longPress(target: TouchTarget): Promise<void> {
