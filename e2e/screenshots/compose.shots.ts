@@ -19,7 +19,7 @@ function buildFullProject() {
   return { ...updateTrack(project, 'track-1', { mute: true }), name };
 }
 
-test('a new project', async ({ compose, saveScreenshot }) => {
+test('a new project', async ({ compose, touch, saveScreenshot }) => {
   await compose.openTab('Compose');
   await saveScreenshot('compose-empty');
   await compose.createProject('First sketch');
@@ -28,6 +28,7 @@ test('a new project', async ({ compose, saveScreenshot }) => {
   await saveScreenshot('compose-clip-picker');
   await compose.closeSheetWith(/^Insert the Lab’s/);
   await saveScreenshot('compose-new-clip');
+  await touch.drag({ from: await getPointIn(compose.surface, 0.9, 0.7), by: { y: -500 } });
   await compose.tapButton('Add rate point');
   await saveScreenshot('compose-rate-point');
 });

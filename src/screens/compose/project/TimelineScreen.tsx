@@ -29,6 +29,7 @@ const SAVE_STATUS_LABELS = { saved: 'Saved', pending: 'Saving…', failed: 'Not 
 /** In a lower screen the toolbar moves into the header, if that is wide enough. */
 const MIN_HEIGHT_WITH_TOOLBAR_ROW = 480;
 const MIN_WIDTH_WITH_INLINE_TOOLBAR = 620;
+const MIN_WIDTH_WITH_TOOLBAR_MARGIN = 340;
 const MIN_WIDTH_WITH_ONE_TITLE = 384;
 const MIN_WIDTH_WITH_ALL_TITLES = 560;
 
@@ -119,7 +120,11 @@ function TimelineHeader({ session, screenSize, onOpenSheet }: TimelineHeaderProp
         <IconButton icon={Share} label="Export" onPress={() => onOpenSheet('export')} />
       </ScreenHeader>
       {!isInline && (
-        <TimelineToolbar session={session} titleCount={titleCount} style={styles.toolbar} />
+        <TimelineToolbar
+          session={session}
+          titleCount={titleCount}
+          style={width < MIN_WIDTH_WITH_TOOLBAR_MARGIN ? styles.narrowToolbar : styles.toolbar}
+        />
       )}
     </>
   );
@@ -140,5 +145,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   timeline: { flex: 1, marginBottom: SPACING.xs },
   toolbar: { paddingHorizontal: SPACING.screen },
+  narrowToolbar: { paddingHorizontal: SPACING.xs },
   inlineToolbar: { marginHorizontal: SPACING.gap },
 });

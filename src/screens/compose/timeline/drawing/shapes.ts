@@ -4,7 +4,8 @@
 import { clamp } from '@/domain/common/math';
 
 const OVERDRAW = 16;
-const FADE_SEGMENT_COUNT = 14;
+const FADE_SEGMENT_WIDTH = 3;
+const FADE_SEGMENT_COUNT_RANGE = { min: 5, max: 16 };
 
 /** A drawing's width, and the vertical extent of the clips in it. */
 export interface Band {
@@ -45,9 +46,10 @@ export function getFadePath(band: Band, silentX: number, fullX: number): string 
   const fromX = limitX(silentX, band);
   const toX = limitX(fullX, band);
   if (fromX === toX) return '';
+  const segmentCount = clamp(Math.round(Math.abs(toX - fromX) / FADE_SEGMENT_WIDTH), FADE_SEGMENT_COUNT_RANGE);
   let path = '';
-  for (let index = 0; index <= FADE_SEGMENT_COUNT; index++) {
-    const x = fromX + ((toX - fromX) * index) / FADE_SEGMENT_COUNT;
+  for (let index = 0; index <= segmentCount; index++) {
+    const x = fromX + ((toX - fromX) * index) / segmentCount;
     const gain = Math.sin(((x - silentX) / (fullX - silentX)) * (Math.PI / 2));
     path += `${index === 0 ? 'M' : 'L'}${formatPoint(x, band.bottom - gain * (band.bottom - band.top))}`;
   }

@@ -7,21 +7,22 @@ import { useColors } from '@/theme/theme';
 import { getClipPaths } from '../drawing/clipPaths';
 import { type Tile, TILE_WIDTH } from '../drawing/tiles';
 import { useTimeline } from '../timelineContext';
+import { useClipColors } from './useClipColors';
 
-export const CLIP_FILL_OPACITY = 0.22;
 const DOT_SIZE = 3.2;
 const LINE_WIDTH = 2;
 
 interface ClipArtworkProps {
   clips: readonly Clip[];
   tile: Tile;
-  color: string;
+  trackIndex: number;
 }
 
 /** The bodies, patterns and fades of a track's clips within one tile. */
-export function ClipArtwork({ clips, tile, color }: ClipArtworkProps) {
+export function ClipArtwork({ clips, tile, trackIndex }: ClipArtworkProps) {
   const { session, layout } = useTimeline();
   const { surfaceInset } = useColors();
+  const { stroke, fill } = useClipColors(trackIndex);
   const tempoBpm = useProject(session, (project) => project.tempoBpm);
   const ratePoints = useProject(session, (project) => project.ratePoints);
   const paths = getClipPaths(clips, { tempoBpm, ratePoints }, tile, layout.clipHeight);
@@ -29,14 +30,14 @@ export function ClipArtwork({ clips, tile, color }: ClipArtworkProps) {
 
   return (
     <Svg width={TILE_WIDTH} height={layout.clipHeight} fill="none" strokeLinecap="round">
-      <Path d={paths.bodies} fill={color} fillOpacity={CLIP_FILL_OPACITY} />
-      {paths.crossfades !== '' && <Path d={paths.crossfades} fill={color} fillOpacity={0.13} />}
-      {paths.dots !== '' && <Path d={paths.dots} stroke={color} strokeWidth={DOT_SIZE} />}
-      {paths.lines !== '' && <Path d={paths.lines} stroke={color} strokeWidth={LINE_WIDTH} />}
+      <Path d={paths.bodies} fill={fill} />
+      {paths.crossfades !== '' && <Path d={paths.crossfades} fill={fill} fillOpacity={0.6} />}
+      {paths.dots !== '' && <Path d={paths.dots} stroke={stroke} strokeWidth={DOT_SIZE} />}
+      {paths.lines !== '' && <Path d={paths.lines} stroke={stroke} strokeWidth={LINE_WIDTH} />}
       {paths.fadeShades !== '' && (
         <Path d={paths.fadeShades} fill={surfaceInset} fillOpacity={0.55} />
       )}
-      {paths.fadeCurves !== '' && <Path d={paths.fadeCurves} stroke={color} strokeWidth={1.2} />}
+      {paths.fadeCurves !== '' && <Path d={paths.fadeCurves} stroke={stroke} strokeWidth={1.2} />}
     </Svg>
   );
 }

@@ -4,7 +4,6 @@ import { findClipIndexRange } from '@/domain/project/clipTiming';
 import { isTrackAudible } from '@/domain/project/mixing';
 import type { Clip } from '@/domain/project/types';
 import { useProject } from '@/store/compose/projectSession';
-import { getPaletteColor, useColors } from '@/theme/theme';
 
 import { type Tile, TILE_WIDTH } from '../drawing/tiles';
 import { CLIP_INSET } from '../layout';
@@ -42,7 +41,6 @@ const isPinned = (clip: Clip, tile: Tile) => clip.lengthBeats * tile.pixelsPerBe
 /** One track within one tile. */
 export function TrackLane({ trackIndex, tile }: TrackLaneProps) {
   const { session } = useTimeline();
-  const color = getPaletteColor(useColors(), trackIndex);
   const { clips, labels, frame } = useLane({ trackIndex, tile });
   const isAudible = useProject(session, ({ tracks }) => {
     const track = tracks[trackIndex];
@@ -59,7 +57,7 @@ export function TrackLane({ trackIndex, tile }: TrackLaneProps) {
   return (
     <View style={[styles.lane, frame]}>
       <View aria-hidden style={[styles.artwork, !isAudible && styles.silent]}>
-        <ClipArtwork clips={clips} tile={tile} color={color} />
+        <ClipArtwork clips={clips} tile={tile} trackIndex={trackIndex} />
       </View>
       {ownLabels.map((label) => (
         <ClipLabel key={label.clip.id} tile={tile} {...label} />

@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import type { ClipLocation } from '@/domain/project/clipEdits';
 import { getClipEndBeat } from '@/domain/project/mixing';
-import { addAlpha, createThemedStyles, getPaletteColor, useColors } from '@/theme/theme';
+import { addAlpha, createThemedStyles } from '@/theme/theme';
 
 import { TILE_WIDTH } from '../drawing/tiles';
 import type { DragOffset } from '../gestures/types';
@@ -33,7 +33,6 @@ export function ClipGhost({ location, offset }: ClipGhostProps) {
   const styles = useStyles();
   const { layout, viewport } = useTimeline();
   const { clip, trackIndex } = location;
-  const color = getPaletteColor(useColors(), trackIndex);
   const [span] = useState(() => getLiftedSpan(location, viewport, layout.viewWidth));
   const { startBeat, endBeat, pixelsPerBeat } = span;
   const width = Math.max(0, (endBeat - startBeat) * pixelsPerBeat);
@@ -59,7 +58,7 @@ export function ClipGhost({ location, offset }: ClipGhostProps) {
     >
       {tiles.map((tile, index) => (
         <View key={index} style={[styles.tile, { left: index * TILE_WIDTH }]}>
-          <ClipArtwork clips={[clip]} tile={tile} color={color} />
+          <ClipArtwork clips={[clip]} tile={tile} trackIndex={trackIndex} />
         </View>
       ))}
       <ClipName name={clip.patch.name} />

@@ -9,12 +9,12 @@ import Svg from 'react-native-svg';
 
 import type { ClipLocation } from '@/domain/project/clipEdits';
 import { CLIP_HANDLES, type ClipHandle, getHandleBeat } from '@/domain/project/clipTiming';
-import { addAlpha, createThemedStyles, getPaletteColor, useColors } from '@/theme/theme';
+import { addAlpha, createThemedStyles, useColors } from '@/theme/theme';
 
 import { getBoxPath, getFadePath } from '../drawing/shapes';
 import type { DragState } from '../gestures/dragController';
 import type { ClipDragKind, ClipFrame } from '../gestures/types';
-import { CLIP_FILL_OPACITY } from '../lanes/ClipArtwork';
+import { type ClipColors, useClipColors } from '../lanes/useClipColors';
 import { CLIP_INSET, CLIP_RADIUS } from '../layout';
 import { useTimeline } from '../timelineContext';
 import { getBeatX } from '../viewport';
@@ -52,7 +52,7 @@ export function ClipSelection({ location, dragKind, dragState }: ClipSelectionPr
     getSpanStyle(viewport, layout.viewWidth, { startBeat, endBeat: startBeat + lengthBeats }),
   );
   const coverFrame = { top: trackIndex * layout.laneHeight + 1, height: layout.laneHeight - 2 };
-  const color = getPaletteColor(useColors(), trackIndex);
+  const colors = useClipColors(trackIndex);
 
   return (
     <>
@@ -61,7 +61,7 @@ export function ClipSelection({ location, dragKind, dragState }: ClipSelectionPr
       )}
       {dragKind === 'move' && <ClipGhost location={location} offset={dragState.offset} />}
       <Animated.View aria-hidden style={[styles.lane, { height: layout.laneHeight }, laneStyle]}>
-        <Outline frame={frame} color={dragKind && dragKind !== 'move' ? color : null} />
+        <Outline frame={frame} colors={dragKind && dragKind !== 'move' ? colors : null} />
         {dragKind !== 'move' &&
           CLIP_HANDLES.map((handle) => <Handle key={handle} handle={handle} frame={frame} />)}
       </Animated.View>
@@ -69,12 +69,12 @@ export function ClipSelection({ location, dragKind, dragState }: ClipSelectionPr
   );
 }
 
-/** With a `color` it also draws the body and fades that the drag gives the clip. */
-function Outline({ frame, color }: { frame: SharedFrame; color: string | null }) {
+/** With `colors` it also draws the body and fades that the drag gives the clip. */
+function Outline({ frame, colors }: { frame: SharedFrame; colors: ClipColors | null }) {
   const { textPrimary } = useColors();
   const { layout, viewport } = useTimeline();
   const band = { width: layout.viewWidth, top: CLIP_INSET, bottom: layout.laneHeight - CLIP_INSET };
-  const hasFades = color !== null;
+  const hasFades = colors !== null;
 
   const boxProps = useAnimatedProps(() => {
     const startX = getBeatX(viewport, getHandleBeat(frame.get(), 'start'));
@@ -92,15 +92,14 @@ function Outline({ frame, color }: { frame: SharedFrame; color: string | null })
     <Svg width={layout.viewWidth} height={layout.laneHeight} style={StyleSheet.absoluteFill}>
       <AnimatedPath
         animatedProps={boxProps}
-        fill={color ?? 'none'}
-        fillOpacity={CLIP_FILL_OPACITY}
+        fill={colors?.fill ?? 'none'}
         stroke={textPrimary}
         strokeWidth={1.5}
       />
       <AnimatedPath
         animatedProps={fadeProps}
         fill="none"
-        stroke={color ?? 'none'}
+        stroke={colors?.stroke ?? 'none'}
         strokeWidth={2}
       />
     </Svg>
