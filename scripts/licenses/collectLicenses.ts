@@ -33,14 +33,35 @@ interface Notice {
   text: string;
 }
 
-/** Components whose notice is not the licence file of an npm package. */
+const RUBIK_LICENSE = {
+  licenseName: 'OFL-1.1',
+  filePath: 'node_modules/@expo-google-fonts/rubik/LICENSE_FONT',
+};
+const APACHE_LICENSE = { licenseName: 'Apache-2.0', filePath: 'scripts/licenses/Apache-2.0.txt' };
+const GOOGLE_BSD_LICENSE = {
+  licenseName: 'BSD-3-Clause',
+  filePath: 'scripts/licenses/BSD-3-Clause-Google.txt',
+};
+
+/**
+ * Components whose notice is not the licence file of an npm package: the font, Oboe, and the native
+ * libraries inside React Native. Boost and {fmt} ask for no notice in compiled form.
+ */
 const OTHER_NOTICES = [
+  { componentName: 'Rubik', copyright: '', ...RUBIK_LICENSE },
+  { componentName: 'Oboe', copyright: '', ...APACHE_LICENSE },
+  { componentName: 'Folly', copyright: '', ...APACHE_LICENSE },
   {
-    componentName: 'Rubik',
-    licenseName: 'OFL-1.1',
-    filePath: 'node_modules/@expo-google-fonts/rubik/LICENSE_FONT',
+    componentName: 'fast_float',
+    copyright: 'Copyright (c) 2021 The fast_float authors',
+    ...APACHE_LICENSE,
   },
-  { componentName: 'Oboe', licenseName: 'Apache-2.0', filePath: 'scripts/licenses/Apache-2.0.txt' },
+  { componentName: 'glog', copyright: 'Copyright (c) Google Inc.', ...GOOGLE_BSD_LICENSE },
+  {
+    componentName: 'double-conversion',
+    copyright: 'Copyright (c) the V8 project authors',
+    ...GOOGLE_BSD_LICENSE,
+  },
 ];
 
 function readManifest(directory: string): Manifest {
@@ -102,9 +123,9 @@ function getComparisonKey(terms: string): string {
 /** Groups the shipped components by their licence's terms, so that each text is stored once. */
 export function collectLicenses(): LicenseGroup[] {
   const notices: Notice[] = [
-    ...OTHER_NOTICES.map(({ filePath, ...names }) => ({
+    ...OTHER_NOTICES.map(({ filePath, copyright, ...names }) => ({
       ...names,
-      text: readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8'),
+      text: `${copyright}\n${readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8')}`,
     })),
     ...findShippedPackageDirectories().map(readPackageNotice),
   ];
