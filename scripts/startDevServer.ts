@@ -6,6 +6,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { buildEngineAssets, ROOT_DIRECTORY, writePages } from './preview/buildPreviewAssets';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './preview/expoCli';
 import { findFreePort } from './preview/findFreePort';
 
 const DEFAULT_PORT = 8081;
@@ -30,9 +31,9 @@ async function startDevServer(args: string[]): Promise<void> {
   console.log(`Simulated host:    http://localhost:${port}/host.html\n`);
 
   const expoArgs = ['start', '--dev-client', ...portArgs, ...args];
-  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArgs], {
+  const expo = spawn(process.execPath, [EXPO_CLI_PATH, ...expoArgs], {
     cwd: ROOT_DIRECTORY,
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY },
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY },
     stdio: 'inherit',
   });
   process.on('SIGTERM', () => expo.kill());

@@ -7,6 +7,7 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import { buildEngineAssets, DEV_DIRECTORY, ROOT_DIRECTORY, writePages } from './buildPreviewAssets';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
 
@@ -16,9 +17,9 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
  */
 function exportBundle(): string[] {
   const expoArgs = ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArgs], {
+  execFileSync(process.execPath, [EXPO_CLI_PATH, ...expoArgs], {
     cwd: DEV_DIRECTORY,
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: EXPO_ENVIRONMENT,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const html = readFileSync(path.join(OUTPUT_DIRECTORY, 'index.html'), 'utf8');
