@@ -194,6 +194,12 @@ test.describe('playback', () => {
   });
 });
 
+test('a hold on an empty lane inserts a clip there', async ({ compose, touch }) => {
+  await touch.longPress(await compose.getLanePoint(12, 'Track 1 options'));
+  await compose.closeSheetWith('Insert Three against two');
+  await expect(compose.getClip('Three against two, Track 1, bar 4, beat 1')).toBeVisible();
+});
+
 test('a double tap on Delete removes one clip and leaves the lane below alone', async ({
   compose,
   touch,

@@ -1,9 +1,9 @@
-import { BEATS_PER_BAR } from '@/constants/limits';
+import { BEATS_PER_BAR, type NumberRange } from '@/constants/limits';
 
 import { formatNumber } from '../common/format';
+import { isInRange } from '../common/math';
 import { normalizeInput } from '../common/parse';
 import { fail, type Result, succeed } from '../common/result';
-import { LIMIT_MESSAGES } from './projectLimits';
 
 const POSITION_PATTERN = /^(?:bar\s*)?(\d+)(?:\s*[:.,| ]\s*(?:beat\s*)?(\d(?:[.,]\d+)?))?$/;
 
@@ -14,8 +14,8 @@ export function formatPosition(beat: number): string {
   return `${barNumber}:${formatNumber((roundedBeat % BEATS_PER_BAR) + 1, 2)}`;
 }
 
-/** Reads "5", "5:3", "5.3" or "5:3.5" as a beat from 0 to `maxBeat`. */
-export function parsePosition(text: string, maxBeat: number): Result<number> {
+/** Reads "5", "5:3", "5.3" or "5:3.5" as a beat within `range`. */
+export function parsePosition(text: string, range: NumberRange): Result<number> {
   const [, barText, beatText = '1'] = POSITION_PATTERN.exec(normalizeInput(text)) ?? [];
   const barIndex = Number(barText) - 1;
   const beatInBar = Number(beatText.replace(',', '.')) - 1;
@@ -23,7 +23,10 @@ export function parsePosition(text: string, maxBeat: number): Result<number> {
     return fail(`Enter a bar, and a beat from 1 to ${BEATS_PER_BAR}, such as 5:3.`);
   }
   const beat = barIndex * BEATS_PER_BAR + beatInBar;
-  return beat <= maxBeat ? succeed(beat) : fail(LIMIT_MESSAGES.duration);
+  if (isInRange(beat, range)) return succeed(beat);
+  return fail(
+    `Enter a position from ${formatPosition(range.min)} to ${formatPosition(range.max)}.`,
+  );
 }
 
 /** "1 beat", "2.5 beats". */

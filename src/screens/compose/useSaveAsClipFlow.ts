@@ -19,7 +19,7 @@ export function useSaveAsClipFlow(): () => void {
   const { projects } = useComposeStores();
 
   function showClipPicker(session: ProjectSession) {
-    session.selection.setState({ isClipPickerOpen: true });
+    session.openClipPicker();
     navigation.navigate('Compose', { screen: 'Timeline', initial: false, pop: true });
   }
 

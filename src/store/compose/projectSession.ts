@@ -23,6 +23,8 @@ export interface SelectionState {
   range: BeatRange | null;
   isLooping: boolean;
   isClipPickerOpen: boolean;
+  /** Where the clip picker inserts. */
+  insertBeat: number;
 }
 
 /** An open project: its undo history, selection and playback. */
@@ -34,7 +36,10 @@ export interface ProjectSession {
   getProject(): Project;
   getSource(): PlaybackSource;
   getPlayheadBeat(): number;
+  /** During playback, a beat outside the loop turns looping off. */
   seek(beat: number): void;
+  /** By default for the active track, at the playhead, which snaps to a whole beat. */
+  openClipPicker(trackId?: string, beat?: number): void;
   /** Loops the selected clip, or else the last range, or else a few bars from the playhead. */
   toggleLoop(): void;
   /** Saved with the project, but not an undo step. */
@@ -52,9 +57,11 @@ export function getLoop(
   return range.endBeat <= lengthBeats ? range : { ...range, endBeat: lengthBeats };
 }
 
+const isInLoop = (beat: number, loop: BeatRange) => beat >= loop.startBeat && beat < loop.endBeat;
+
 export function createProjectSession(
   project: Project,
-  { engine, playback }: Pick<CoreStores, 'engine' | 'playback'>,
+  { engine, playback, settings }: CoreStores,
 ): ProjectSession {
   const sourceId = `project:${project.id}`;
   const history = createHistoryStore(project);
@@ -64,15 +71,19 @@ export function createProjectSession(
     range: null,
     isLooping: false,
     isClipPickerOpen: false,
+    insertBeat: 0,
   }));
   const getProject = () => history.getState().present;
   const isPlaying = () => playback.getState().playingSource?.id === sourceId;
 
+  function getCurrentLoop(): BeatRange | null {
+    const { range, isLooping } = selection.getState();
+    return getLoop(range, isLooping, getProject().lengthBeats);
+  }
+
   function getSource(): PlaybackSource {
     const present = getProject();
-    const { range, isLooping } = selection.getState();
-    const loop = getLoop(range, isLooping, present.lengthBeats);
-    const content = { kind: 'arrangement' as const, project: present, loop };
+    const content = { kind: 'arrangement' as const, project: present, loop: getCurrentLoop() };
     return { id: sourceId, title: present.name, subtitle: 'Compose', content };
   }
 
@@ -82,18 +93,33 @@ export function createProjectSession(
     return convertSecondsToBeats(seconds, tempoBpm);
   }
 
-  function seek(beat: number) {
+  function movePlayhead(beat: number) {
     const { lengthBeats, tempoBpm } = getProject();
     const seconds = convertBeatsToSeconds(clamp(beat, { min: 0, max: lengthBeats }), tempoBpm);
     playback.getState().seek(sourceId, seconds);
   }
 
-  function toggleLoop() {
-    const present = getProject();
-    const { range, isLooping, selectedId } = selection.getState();
-    if (getLoop(range, isLooping, present.lengthBeats))
-      return selection.setState({ isLooping: false });
+  function seek(beat: number) {
+    const loop = getCurrentLoop();
+    if (loop && isPlaying() && !isInLoop(beat, loop)) selection.setState({ isLooping: false });
+    movePlayhead(beat);
+  }
 
+  function openClipPicker(trackId?: string, beat?: number) {
+    const playheadBeat = getPlayheadBeat();
+    selection.setState(({ activeTrackId }) => ({
+      isClipPickerOpen: true,
+      activeTrackId: trackId ?? activeTrackId,
+      insertBeat:
+        beat ?? (settings.getState().isSnapEnabled ? Math.round(playheadBeat) : playheadBeat),
+    }));
+  }
+
+  function toggleLoop() {
+    if (getCurrentLoop()) return selection.setState({ isLooping: false });
+
+    const present = getProject();
+    const { range, selectedId } = selection.getState();
     const clip = findClip(present, selectedId)?.clip;
     const clipRange = clip && { startBeat: clip.startBeat, endBeat: getClipEndBeat(clip) };
     const beat = Math.min(getPlayheadBeat(), Math.max(0, present.lengthBeats - BEATS_PER_BAR));
@@ -108,15 +134,15 @@ export function createProjectSession(
     // The engine counts seconds, but the playhead stays on its beat when the tempo changes.
     const beat = present.tempoBpm === previous.tempoBpm ? null : getPlayheadBeat(previous.tempoBpm);
     playback.getState().update(getSource());
-    if (beat !== null) seek(beat);
+    if (beat !== null) movePlayhead(beat);
   });
 
   selection.subscribe(({ range, isLooping }, previous) => {
     if (range === previous.range && isLooping === previous.isLooping) return;
     const beat = getPlayheadBeat();
     playback.getState().update(getSource());
-    const loop = getLoop(range, isLooping, getProject().lengthBeats);
-    if (loop && (beat < loop.startBeat || beat >= loop.endBeat)) seek(loop.startBeat);
+    const loop = getCurrentLoop();
+    if (loop && !isInLoop(beat, loop)) movePlayhead(loop.startBeat);
   });
 
   return {
@@ -128,6 +154,7 @@ export function createProjectSession(
     getSource,
     getPlayheadBeat: () => getPlayheadBeat(),
     seek,
+    openClipPicker,
     toggleLoop,
     setFollowPlayhead(followPlayhead) {
       const applyValue = (version: Project) => ({ ...version, followPlayhead });

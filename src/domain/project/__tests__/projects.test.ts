@@ -87,6 +87,8 @@ describe('tracks', () => {
 });
 
 describe('positions', () => {
+  const range = { min: 4, max: 100 };
+
   it.each([
     ['5', 16],
     ['5:3', 18],
@@ -96,15 +98,15 @@ describe('positions', () => {
     ['Bar 5, beat 3', 18],
     ['５：３', 18],
   ])('reads %j as beat %d', (text, beat) => {
-    expect(unwrap(parsePosition(text, 100))).toBe(beat);
+    expect(unwrap(parsePosition(text, range))).toBe(beat);
   });
 
   it.each(['', '0', '5:0', '5:5', '-1', 'five'])('explains the format for %j', (text) => {
-    expect(parsePosition(text, 100).message).toMatch(/such as 5:3/);
+    expect(parsePosition(text, range).message).toMatch(/such as 5:3/);
   });
 
-  it('names the limit for a bar past it', () => {
-    expect(parsePosition('9999', 14_400).message).toMatch(/2 hours/);
+  it.each(['1', '27'])('names the range for bar %s outside it', (text) => {
+    expect(parsePosition(text, range).message).toBe('Enter a position from 2:1 to 26:1.');
   });
 
   it.each([

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
-import { SegmentedControl, type SegmentOption } from '@/components/controls/SegmentedControl';
 import { Divider } from '@/components/layout/Divider';
+import { LibraryList, type LibrarySection } from '@/components/library/LibraryList';
 import { LibraryRow } from '@/components/library/LibraryRow';
 import { succeed } from '@/domain/common/result';
-import { FACTORY_PRESETS } from '@/domain/patch/factoryPresets';
 import type { Patch } from '@/domain/patch/types';
 import { createClip, insertClip } from '@/domain/project/clipEdits';
 import { formatBarAndBeat } from '@/domain/project/time';
@@ -17,23 +16,9 @@ import { Sheet } from '@/modals/Sheet';
 import { type ProjectSession, useProject, useSelection } from '@/store/compose/projectSession';
 import { useLab } from '@/store/lab';
 import { useLibrary } from '@/store/libraryStore';
-import { useSettings } from '@/store/settingsStore';
 
 import { TrackChips } from './TrackChips';
 import { useProjectEdit } from './useProjectEdit';
-
-type Section = 'savedClip' | 'preset' | 'factory';
-
-const SECTION_OPTIONS: SegmentOption<Section>[] = [
-  { value: 'savedClip', label: 'Saved clips' },
-  { value: 'preset', label: 'My presets' },
-  { value: 'factory', label: 'Factory' },
-];
-
-const EMPTY_MESSAGES = {
-  savedClip: 'No saved clips yet. Tap Save as clip in the Lab to keep a sound here.',
-  preset: 'No presets yet. Tap Save preset in the Lab to keep a sound here.',
-};
 
 export function ClipPickerSheet({ session }: { session: ProjectSession }) {
   const isOpen = useSelection(session, (state) => state.isClipPickerOpen);
@@ -49,12 +34,8 @@ function ClipPicker({ session }: { session: ProjectSession }) {
   const applyEdit = useProjectEdit(session);
   const labPatch = useStore(useLab().history, (state) => state.present);
   const hasSavedClips = useLibrary((state) => state.patches.savedClip.length > 0);
-  const [section, setSection] = useState<Section>(hasSavedClips ? 'savedClip' : 'factory');
-  const kind = section === 'factory' ? undefined : section;
-  const patches = useLibrary((state) => (kind ? state.patches[kind] : FACTORY_PRESETS));
-  const isSnapEnabled = useSettings((settings) => settings.isSnapEnabled);
-  const [playheadBeat] = useState(session.getPlayheadBeat);
-  const startBeat = isSnapEnabled ? Math.round(playheadBeat) : playheadBeat;
+  const [section, setSection] = useState<LibrarySection>(hasSavedClips ? 'savedClip' : 'factory');
+  const startBeat = useSelection(session, (state) => state.insertBeat);
 
   const tracks = useProject(session, (project) => project.tracks);
   const activeTrackId = useSelection(session, (state) => state.activeTrackId);
@@ -96,28 +77,12 @@ function ClipPicker({ session }: { session: ProjectSession }) {
           onPress={() => insertPatch(labPatch)}
         />
       </View>
-      <SegmentedControl
-        label="Clip source"
-        options={SECTION_OPTIONS}
-        value={section}
-        onChange={setSection}
+      <LibraryList
+        section={section}
+        onChangeSection={setSection}
+        actionName="Insert"
+        onSelect={insertPatch}
       />
-      {kind && patches.length === 0 && (
-        <AppText variant="detail" color="textSecondary" isCentered>
-          {EMPTY_MESSAGES[kind]}
-        </AppText>
-      )}
-      <View>
-        {patches.map((patch) => (
-          <LibraryRow
-            key={patch.id}
-            patch={patch}
-            kind={kind}
-            actionName="Insert"
-            onPress={() => insertPatch(patch)}
-          />
-        ))}
-      </View>
     </>
   );
 }

@@ -153,8 +153,15 @@ function TimingRows({ session, location }: RowsProps) {
   const moveHandleTo = (handle: ClipHandle, beat: number) =>
     applyEdit((project) => moveClipHandle(project, id, handle, beat));
 
-  const promptForPosition = (title: string, onSubmit: (beat: number) => void) =>
-    dialogs.prompt({ ...getPositionField(startBeat, maxBeat), title, onSubmit });
+  function getPositionRowProps(
+    title: string,
+    range: NumberRange,
+    onSubmit: (beat: number) => void,
+  ) {
+    const onPress = () =>
+      dialogs.prompt({ ...getPositionField(startBeat, range), title, onSubmit });
+    return { title, value: formatPosition(startBeat), onPress };
+  }
 
   function getBeatRowProps(
     title: string,
@@ -167,22 +174,18 @@ function TimingRows({ session, location }: RowsProps) {
     return { title, value: formatBeatCount(beats), onPress };
   }
 
+  const positionRange = { min: 0, max: maxBeat - lengthBeats };
+  const trimRange = { min: bounds.startBeat, max: endBeat - MIN_CLIP_BEATS };
   const lengthRange = { min: MIN_CLIP_BEATS, max: bounds.endBeat - startBeat };
   const fadeInRange = { min: 0, max: lengthBeats - fadeOutBeats };
   const fadeOutRange = { min: 0, max: lengthBeats - fadeInBeats };
   return (
     <View>
       <ValueRow
-        title="Position"
-        value={formatPosition(startBeat)}
-        onPress={() => promptForPosition('Move the clip to', (beat) => move(trackIndex, beat))}
+        {...getPositionRowProps('Position', positionRange, (beat) => move(trackIndex, beat))}
       />
       <ValueRow
-        title="Trim start"
-        value={formatPosition(startBeat)}
-        onPress={() =>
-          promptForPosition('Trim the start to', (beat) => moveHandleTo('start', beat))
-        }
+        {...getPositionRowProps('Trim start', trimRange, (beat) => moveHandleTo('start', beat))}
       />
       <ValueRow
         {...getBeatRowProps('Length', lengthBeats, lengthRange, (beats) =>

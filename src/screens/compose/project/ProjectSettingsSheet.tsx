@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Divider } from '@/components/layout/Divider';
 import { BEATS_PER_BAR, TEMPO_RANGE_BPM } from '@/constants/limits';
 import { formatNumber } from '@/domain/common/format';
-import { fail, type Result } from '@/domain/common/result';
+import type { Result } from '@/domain/common/result';
 import { MIN_CLIP_BEATS } from '@/domain/project/clipTiming';
 import { formatPosition } from '@/domain/project/positions';
 import { getMaxBeat } from '@/domain/project/projectLimits';
@@ -116,28 +116,20 @@ function LoopRows({ session }: { session: ProjectSession }) {
   const storedRange = useSelection(session, (state) => state.range);
   const range = getLoop(storedRange, true, lengthBeats) ?? { startBeat: 0, endBeat: lengthBeats };
 
-  function getRowProps(title: string, edge: keyof BeatRange) {
-    const field = getPositionField(range[edge], Infinity);
-    const parse = (text: string) => {
-      const beat = field.parse(text);
-      if (!beat.ok) return beat;
-      if (beat.value > lengthBeats)
-        return fail(`The project ends at ${formatPosition(lengthBeats)}.`);
-      const { startBeat, endBeat }: BeatRange = { ...range, [edge]: beat.value };
-      return endBeat - startBeat >= MIN_CLIP_BEATS
-        ? beat
-        : fail('A loop must end after it starts.');
-    };
+  function getRowProps(title: string, edge: keyof BeatRange, min: number, max: number) {
+    const field = getPositionField(range[edge], { min, max });
     const onSubmit = (beat: number) =>
       session.selection.setState({ range: { ...range, [edge]: beat }, isLooping: true });
-    const onPress = () => dialogs.prompt({ ...field, title, parse, onSubmit });
+    const onPress = () => dialogs.prompt({ ...field, title, onSubmit });
     return { title, value: formatPosition(range[edge]), onPress };
   }
 
   return (
     <View>
-      <ValueRow {...getRowProps('Loop start', 'startBeat')} />
-      <ValueRow {...getRowProps('Loop end', 'endBeat')} />
+      <ValueRow {...getRowProps('Loop start', 'startBeat', 0, range.endBeat - MIN_CLIP_BEATS)} />
+      <ValueRow
+        {...getRowProps('Loop end', 'endBeat', range.startBeat + MIN_CLIP_BEATS, lengthBeats)}
+      />
     </View>
   );
 }

@@ -35,12 +35,7 @@ export function TimelineToolbar({ session, titleCount, style }: TimelineToolbarP
 
   return (
     <View style={[styles.toolbar, style]}>
-      <Chip
-        icon={Plus}
-        title="Clip"
-        label="Add clip"
-        onPress={() => session.selection.setState({ isClipPickerOpen: true })}
-      />
+      <Chip icon={Plus} title="Clip" label="Add clip" onPress={() => session.openClipPicker()} />
       <Chip
         icon={Plus}
         title="Track"

@@ -52,7 +52,7 @@ export function useRatePointActions(session: ProjectSession) {
 
   function promptForPosition(point: RatePoint) {
     dialogs.prompt({
-      ...getPositionField(point.beat, getMaxBeat(session.getProject())),
+      ...getPositionField(point.beat, { min: 0, max: getMaxBeat(session.getProject()) }),
       title: 'Rate point',
       icon: Gauge,
       onSubmit: (beat) => applyEdit((project) => setRatePointBeat(project, point, beat)),

@@ -76,13 +76,11 @@ export function useTrackMenu(session: ProjectSession): (trackId: string) => void
       isDisabled: tracks[toIndex] === undefined,
       onPress: () => applyEdit((project) => moveTrack(project, trackId, toIndex)),
     });
-    const showClipPicker = () =>
-      session.selection.setState({ activeTrackId: trackId, isClipPickerOpen: true });
 
     dialogs.showMenu({
       title: track.name,
       actions: [
-        { title: 'Add a clip here', icon: Plus, onPress: showClipPicker },
+        { title: 'Add a clip here', icon: Plus, onPress: () => session.openClipPicker(trackId) },
         ...getPromptActions(track),
         { title: 'Move up', icon: ArrowUp, ...getMoveProps(index - 1) },
         { title: 'Move down', icon: ArrowDown, ...getMoveProps(index + 1) },

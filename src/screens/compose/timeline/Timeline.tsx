@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type { Size } from '@/hooks/useContainerSize';
 import { type ProjectSession, useProject } from '@/store/compose/projectSession';
 import { createThemedStyles } from '@/theme/theme';
 
-import { EmptyProjectHint } from '../project/EmptyProjectHint';
 import { SELECTION_BAR_CLEARANCE, SelectionBar } from '../project/SelectionBar';
 import type { ClipActions } from '../project/useClipActions';
 import { useSelectedItem } from '../project/useSelectedItem';
@@ -18,6 +17,7 @@ import { useTileWindow } from './lanes/useTileWindow';
 import { getTimelineLayout, RULER_HEIGHT } from './layout';
 import { ClipSelection } from './overlays/ClipSelection';
 import { DragReadout } from './overlays/DragReadout';
+import { EmptyProjectHint } from './overlays/EmptyProjectHint';
 import { LoopOverlay } from './overlays/LoopOverlay';
 import { Playhead } from './overlays/Playhead';
 import { RatePointSelection } from './overlays/RatePointSelection';
@@ -25,7 +25,7 @@ import { TrackScrollBar } from './overlays/TrackScrollBar';
 import { TimelineContext } from './timelineContext';
 import { useAutoReveal } from './useAutoReveal';
 import { usePlayhead } from './usePlayhead';
-import { useViewport } from './viewport';
+import { useScrollYStyle, useViewport } from './viewport';
 
 interface TimelineProps {
   session: ProjectSession;
@@ -58,8 +58,7 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
   const { gesture, dragState, dragTarget } = useTimelineGesture(timeline, limits, selectedClip);
   useAutoReveal(timeline, limits, selectedItem, dragTarget !== null);
 
-  const { scrollY } = viewport;
-  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
+  const scrollStyle = useScrollYStyle(viewport);
   const contentFrame = { height: Math.max(viewHeight, contentHeight + SELECTION_BAR_CLEARANCE) };
 
   return (
@@ -97,10 +96,7 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
             {dragTarget && <DragReadout draft={dragState.draft} />}
           </View>
         </GestureDetector>
-        <EmptyProjectHint
-          session={session}
-          frame={{ left: layout.headerWidth, top: RULER_HEIGHT, height: layout.laneHeight }}
-        />
+        <EmptyProjectHint />
         {!dragTarget && (
           <SelectionBar session={session} selectedItem={selectedItem} clipActions={clipActions} />
         )}

@@ -18,10 +18,11 @@ interface FollowOptions {
   isPaging: boolean;
 }
 
-/** Between two clock readings the extrapolated position can pass the loop's end. */
+/** Between two clock readings the extrapolated position can lie outside the loop that plays. */
 export function wrapIntoLoop(beat: number, loop: BeatRange | null): number {
   'worklet';
-  if (!loop || beat < loop.endBeat) return beat;
+  if (!loop) return beat;
+  if (beat < loop.endBeat) return Math.max(beat, loop.startBeat);
   return loop.startBeat + ((beat - loop.startBeat) % (loop.endBeat - loop.startBeat));
 }
 
@@ -33,7 +34,7 @@ export function getFollowScrollBeat(view: View, beat: number, options: FollowOpt
   const marginBeats = visibleBeats * MARGIN_FRACTION;
   const lastScrollBeat = (loop?.endBeat ?? lengthBeats) + marginBeats - visibleBeats;
 
-  if (loop && beat >= loop.startBeat && lastScrollBeat <= loop.startBeat) {
+  if (loop && lastScrollBeat <= loop.startBeat) {
     return clamp(scrollBeat, { min: lastScrollBeat, max: loop.startBeat });
   }
   if (beat < scrollBeat || beat > scrollBeat + visibleBeats) {

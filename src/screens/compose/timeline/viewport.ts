@@ -1,4 +1,9 @@
-import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import type { NumberRange } from '@/constants/limits';
 import { clamp } from '@/domain/common/math';
@@ -54,6 +59,11 @@ export function useViewport(limits: ScrollLimits): Viewport {
   const coastEndMs = useSharedValue(0);
   const followResumeMs = useSharedValue(0);
   return { scrollBeat, scrollY, pixelsPerBeat, isPinching, coastEndMs, followResumeMs };
+}
+
+/** Moves a view up and down with the lanes. */
+export function useScrollYStyle({ scrollY }: Viewport) {
+  return useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
 }
 
 export function getBeatX(viewport: Viewport, beat: number): number {

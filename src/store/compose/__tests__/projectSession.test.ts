@@ -62,6 +62,14 @@ describe('the loop', () => {
     expect(session.getPlayheadBeat()).toBe(8);
   });
 
+  it('turns off when playback is sent outside it', async () => {
+    const { session, playback } = await startWithTwoClips();
+    session.toggleLoop();
+    await playback.getState().play(session.getSource());
+    session.seek(20);
+    expect([getLoop(session), session.getPlayheadBeat()]).toEqual([null, 20]);
+  });
+
   it('ends with a project that has become shorter', async () => {
     const { session, edit } = await startWithTwoClips();
     session.selection.setState({ range: { startBeat: 8, endBeat: 30 }, isLooping: true });

@@ -46,7 +46,10 @@ export function getFadePath(band: Band, silentX: number, fullX: number): string 
   const fromX = limitX(silentX, band);
   const toX = limitX(fullX, band);
   if (fromX === toX) return '';
-  const segmentCount = clamp(Math.round(Math.abs(toX - fromX) / FADE_SEGMENT_WIDTH), FADE_SEGMENT_COUNT_RANGE);
+  const segmentCount = clamp(
+    Math.round(Math.abs(toX - fromX) / FADE_SEGMENT_WIDTH),
+    FADE_SEGMENT_COUNT_RANGE,
+  );
   let path = '';
   for (let index = 0; index <= segmentCount; index++) {
     const x = fromX + ((toX - fromX) * index) / segmentCount;

@@ -67,9 +67,9 @@ export function useTouchActions({ session, layout, clipActions }: TimelineContex
   }
 
   function handleHoldEmptyLane({ beat, y }: TimelinePoint) {
-    const activeTrackId = getTrackIdAt(y);
-    if (y === null || activeTrackId !== null) session.seek(beat);
-    if (activeTrackId !== null) selection.setState({ activeTrackId, isClipPickerOpen: true });
+    const trackId = getTrackIdAt(y);
+    if (y === null) session.seek(beat);
+    else if (trackId !== null) session.openClipPicker(trackId, beat);
   }
 
   function commitDraft(draft: Draft) {

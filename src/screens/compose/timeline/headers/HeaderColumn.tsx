@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
 import { useProject } from '@/store/compose/projectSession';
 import { createThemedStyles } from '@/theme/theme';
 
 import { createHeaderGesture } from '../gestures/timelineGesture';
 import { useTimeline } from '../timelineContext';
-import type { ScrollLimits } from '../viewport';
+import { type ScrollLimits, useScrollYStyle } from '../viewport';
 import { RateHeader } from './RateHeader';
 import { TrackHeader } from './TrackHeader';
 import { ViewButtons } from './ViewButtons';
@@ -22,8 +22,7 @@ export function HeaderColumn({ limits, playheadBeat }: HeaderColumnProps) {
   const styles = useStyles();
   const { session, layout, viewport } = useTimeline();
   const tracks = useProject(session, (project) => project.tracks);
-  const { scrollY } = viewport;
-  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
+  const scrollStyle = useScrollYStyle(viewport);
 
   return (
     <View style={{ width: layout.headerWidth }}>
