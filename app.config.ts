@@ -67,6 +67,7 @@ const config: ExpoConfig = {
     ],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     './plugins/withOfflineRelease',
+    './plugins/withIosSourceMaps',
     ...(HAS_AUDIO_UNIT ? ['./plugins/withAudioUnit'] : []),
   ],
   experiments: { reactCompiler: true },

@@ -137,6 +137,12 @@ describe('Info.plist', () => {
   });
 });
 
+test('the app and the extension move their debug information into a source map', () => {
+  for (const target of [appTarget, extensionTarget]) {
+    expect(getBuildSettings(target).SOURCEMAP_FILE).toBe('$(TARGET_TEMP_DIR)/bundle.map');
+  }
+});
+
 test('the app and the extension share one App Group', () => {
   const entitlements = [appTarget, extensionTarget].map((target) =>
     readPlist(iosDirectory, getBuildSettings(target).CODE_SIGN_ENTITLEMENTS),

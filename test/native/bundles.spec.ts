@@ -31,6 +31,7 @@ function readBundle(bundlePath, sourceMapPath) {
   };
 }
 
+/** Like a release build, this writes the debug information to a source map. */
 function exportAppBundle(platform) {
   const exportDirectory = path.join(outputDirectory, platform);
   const options = ['--platform', platform, '--source-maps', '--output-dir', exportDirectory];
