@@ -1,4 +1,7 @@
-import { expect, forceQuitAndReopen, measureRmsDb, waitForAutosave } from './support';
+import fc from 'fast-check';
+
+import { buildLargeProject } from '../test/compose/projects';
+import { expect, forceQuitAndReopen, getPointIn, measureRmsDb, waitForAutosave } from './support';
 import { test } from './support/composeFixtures';
 
 const LAYERS = [
@@ -47,4 +50,39 @@ test('a two-minute piece on six tracks is made, survives a force-quit, and plays
   await expect(page.getByText('120 bpm • 2:00 • Saved')).toBeVisible();
   await expect(compose.clips).toHaveCount(6);
   await expect.poll(async () => measureRmsDb(await audio.record(0.5))).toBeGreaterThan(-45);
+});
+
+test('seeded random drags and pinches raise no error, and can all be undone', async ({
+  page,
+  compose,
+  touch,
+}) => {
+  test.slow();
+  const fraction = fc.integer({ min: 2, max: 85 }).map((percent) => percent / 100);
+  const position = fc.tuple(fraction, fraction);
+  const kind = fc.constantFrom('drag', 'holdAndDrag', 'holdAndDrag', 'pinch');
+  const gestures = fc.sample(fc.record({ kind, from: position, to: position }), {
+    seed: 3,
+    numRuns: 40,
+    unbiased: true,
+  });
+  const listLabels = () =>
+    compose.clips.evaluateAll((clips) => clips.map((clip) => clip.ariaLabel).sort());
+  await compose.importProject(buildLargeProject(4, 3));
+  const initialLabels = await listLabels();
+
+  for (const gesture of gestures) {
+    const from = await getPointIn(compose.surface, ...gesture.from);
+    const to = await getPointIn(compose.surface, ...gesture.to);
+    if (gesture.kind === 'pinch') await touch.pinch(compose.surface, from.x / 2, to.x / 2);
+    else await touch[gesture.kind]({ from, to }, { stepCount: 5 });
+    // A hold that hardly moved opens the clip picker.
+    if (await page.getByRole('dialog').isVisible()) await compose.closeSheetWith('Close');
+  }
+  await expect(compose.getButton('Undo')).toBeEnabled();
+  while (await compose.getButton('Undo').isEnabled()) await compose.tapButton('Undo');
+  await compose.tapButton('Zoom');
+  await compose.closeSheetWith('Show the whole project');
+
+  await expect.poll(listLabels).toEqual(initialLabels);
 });

@@ -1,4 +1,4 @@
-import { hasChanges } from '@/domain/project/trackEdits';
+import { hasChanges } from '@/domain/common/hasChanges';
 import type { Clip, Project } from '@/domain/project/types';
 
 import { savePatches } from '../patches';

@@ -6,6 +6,7 @@ import {
   MAX_CURVE_POINTS_PER_PROJECT,
 } from '@/constants/limits';
 
+import { hasChanges } from '../common/hasChanges';
 import { createId } from '../common/id';
 import { fail, type Result, succeed } from '../common/result';
 import { createPatch } from '../patch/patches';
@@ -23,7 +24,7 @@ import { countCurvePoints, getMaxBeat, LIMIT_MESSAGES } from './projectLimits';
 import { copyClip, extendToBeat, hasValidOffset, roundUpToBar } from './projects';
 import { findPartitionIndex } from './search';
 import { convertBeatsToSeconds, convertSecondsToBeats } from './time';
-import { hasChanges, updateTrack } from './trackEdits';
+import { updateTrack } from './trackEdits';
 import type { Clip, Project, Track } from './types';
 
 const DEFAULT_CLIP_BEATS = 2 * BEATS_PER_BAR;

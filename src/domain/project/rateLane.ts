@@ -1,5 +1,6 @@
 import { MAX_RATE_POINT_COUNT, MULTIPLIER_RANGE } from '@/constants/limits';
 
+import { hasChanges } from '../common/hasChanges';
 import { clamp, roundToStep } from '../common/math';
 import { parseNumberInRange } from '../common/parse';
 import { fail, type Result, succeed } from '../common/result';
@@ -7,7 +8,6 @@ import { quantizeBeat } from './clipTiming';
 import { getMaxBeat, LIMIT_MESSAGES } from './projectLimits';
 import { extendToBeat } from './projects';
 import { findPartitionIndex } from './search';
-import { hasChanges } from './trackEdits';
 import type { Project, RatePoint } from './types';
 
 /** Two points this close make an almost instant step. */

@@ -1,5 +1,6 @@
 import { DEFAULT_LEVEL_DB, MAX_TRACK_COUNT } from '@/constants/limits';
 
+import { hasChanges } from '../common/hasChanges';
 import { createId } from '../common/id';
 import { fail, type Result, succeed } from '../common/result';
 import { LIMIT_MESSAGES } from './projectLimits';
@@ -22,11 +23,6 @@ export function addTrack(project: Project): Result<Project> {
   if (project.tracks.length >= MAX_TRACK_COUNT) return fail(LIMIT_MESSAGES.trackCount);
   const track = createTrack(getNumberedName('Track', project.tracks));
   return succeed({ ...project, tracks: [...project.tracks, track] });
-}
-
-/** Whether `changes` would alter `item`. An edit that alters nothing is no undo step. */
-export function hasChanges<T extends object>(item: T, changes: Partial<T>): boolean {
-  return (Object.keys(changes) as (keyof T)[]).some((key) => item[key] !== changes[key]);
 }
 
 export function updateTrack(

@@ -65,6 +65,7 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
     <TimelineContext value={timeline}>
       <View testID="timeline" style={styles.timeline}>
         <HeaderColumn limits={limits} playheadBeat={playheadBeat} />
+        {/* Without a tabIndex, a browser redirects touches near the edge to a header's button. */}
         <GestureDetector gesture={gesture}>
           <View testID="timeline-surface" collapsable={false} tabIndex={-1} style={styles.surface}>
             {tileWindow && <Ruler tileWindow={tileWindow} />}

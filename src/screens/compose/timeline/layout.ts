@@ -10,9 +10,16 @@ export const CLIP_RADIUS = 7;
 
 const MIN_WIDTH_WITH_WIDE_HEADERS = 600;
 /** A narrow header stacks the name, the knobs, and mute and solo; a wide one has two columns. */
-const NARROW = { headerWidth: 100, laneHeight: { min: 116, max: 116 } };
-const WIDE = { headerWidth: 204, laneHeight: { min: 72, max: 124 } };
-const RATE_LANE_HEIGHT = { min: 124, max: 168 };
+const NARROW = {
+  headerWidth: 100,
+  laneHeight: { min: 116, max: 116 },
+  rateLaneHeight: { min: 124, max: 168 },
+};
+const WIDE = {
+  headerWidth: 204,
+  laneHeight: { min: 72, max: 148 },
+  rateLaneHeight: { min: 124, max: 240 },
+};
 const RATE_LANE_INSET = 12;
 const LOG_MULTIPLIER_SPAN = Math.log(MULTIPLIER_RANGE.max / MULTIPLIER_RANGE.min);
 
@@ -35,10 +42,12 @@ export function getTimelineLayout(size: Size, trackCount: number): TimelineLayou
   const hasWideHeaders = size.width >= MIN_WIDTH_WITH_WIDE_HEADERS;
   const metrics = hasWideHeaders ? WIDE : NARROW;
   const viewHeight = size.height - RULER_HEIGHT;
-  const fittingHeight = Math.floor((viewHeight - RATE_LANE_HEIGHT.min) / Math.max(1, trackCount));
+  const fittingHeight = Math.floor(
+    (viewHeight - metrics.rateLaneHeight.min) / Math.max(1, trackCount),
+  );
   const laneHeight = clamp(fittingHeight, metrics.laneHeight);
   const rateLaneTop = trackCount * laneHeight;
-  const rateLaneHeight = clamp(viewHeight - rateLaneTop, RATE_LANE_HEIGHT);
+  const rateLaneHeight = clamp(viewHeight - rateLaneTop, metrics.rateLaneHeight);
   return {
     hasWideHeaders,
     headerWidth: metrics.headerWidth,

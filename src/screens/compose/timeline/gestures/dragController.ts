@@ -106,7 +106,7 @@ export function endDrag({ state, onDragEnd }: DragController, shouldCommit: bool
 }
 
 /** −1 to 1. It is 0 away from the edges, and where the finger has not moved towards the edge. */
-export function getEdgePressure(position: number, startPosition: number, extent: number): number {
+function getEdgePressure(position: number, startPosition: number, extent: number): number {
   'worklet';
   const lowEdge = Math.min(EDGE_ZONE, startPosition - EDGE_ZONE / 4);
   const highEdge = Math.max(extent - EDGE_ZONE, startPosition + EDGE_ZONE / 4);

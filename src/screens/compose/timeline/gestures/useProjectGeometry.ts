@@ -26,7 +26,7 @@ function getTrackGeometry(clips: readonly Clip[]): ClipGeometry[] {
   return geometry;
 }
 
-export function getProjectGeometry(project: Project): ProjectGeometry {
+function getProjectGeometry(project: Project): ProjectGeometry {
   return {
     tracks: project.tracks.map((track) => getTrackGeometry(track.clips)),
     ratePoints: project.ratePoints,

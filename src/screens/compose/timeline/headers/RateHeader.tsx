@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/tokens';
 import { roundToStep } from '@/domain/common/math';
 import { formatMultiplier, getMultiplier } from '@/domain/project/rateLane';
 import { useProject } from '@/store/compose/projectSession';
+import { useFontScale } from '@/theme/fontScale';
 import { createThemedStyles } from '@/theme/theme';
 
 import { useRatePointActions } from '../../project/useRatePointActions';
@@ -22,6 +23,7 @@ export function RateHeader({ playheadBeat }: RateHeaderProps) {
   const { session, layout } = useTimeline();
   const styles = useStyles();
   const { addAtPlayhead } = useRatePointActions(session);
+  const hasRoomForTitle = useFontScale() === 1;
   const headerStyle = layout.hasWideHeaders ? styles.wide : styles.narrow;
   return (
     <View style={[styles.header, headerStyle, { height: layout.rateLaneHeight }]}>
@@ -31,7 +33,12 @@ export function RateHeader({ playheadBeat }: RateHeaderProps) {
         </AppText>
         <MultiplierReadout playheadBeat={playheadBeat} />
       </View>
-      <Chip icon={Plus} title="Point" label="Add rate point" onPress={addAtPlayhead} />
+      <Chip
+        icon={Plus}
+        title={hasRoomForTitle ? 'Point' : undefined}
+        label="Add rate point"
+        onPress={addAtPlayhead}
+      />
     </View>
   );
 }
