@@ -29,7 +29,8 @@ export const baseConfig = {
   reporter: 'list',
   // Audio plays in real time, so browsers must not compete for the CPU.
   workers: 1,
-  timeout: 120_000,
+  // Covers a development server's first bundle on a slow machine.
+  timeout: 240_000,
   expect: { timeout: 15_000 },
   use: {
     baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,

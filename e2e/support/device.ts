@@ -3,13 +3,11 @@ import type { Page, ViewportSize } from '@playwright/test';
 import type { StartupFault } from '../../dev/database/faultInjection';
 import type { PreviewControls } from '../../dev/previewControls';
 
-/** A development server's first bundle takes minutes on a slow machine. */
-const STARTUP_TIMEOUT_MS = 180_000;
 /** Autosave's delay of 1 s, and time for the write. */
 const AUTOSAVE_WAIT_MS = 2500;
 
 export async function openApp(page: Page, path = '/'): Promise<void> {
-  await page.goto(path, { timeout: STARTUP_TIMEOUT_MS });
+  await page.goto(path);
   await page.locator('#startup').waitFor({ state: 'detached' });
 }
 

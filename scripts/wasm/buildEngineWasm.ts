@@ -103,7 +103,7 @@ export async function buildEngineWasm(): Promise<string> {
   const linkStep = createLinkStep(sources, compileSteps);
 
   if (!existsSync(linkStep.outputPath)) {
-    console.error('Compiling the audio engine to WebAssembly…');
+    console.error('Compiling the audio engine to WebAssembly (about a minute the first time)…');
     mkdirSync(CACHE_DIRECTORY, { recursive: true });
     await runBuildStages([[precompileStep], compileSteps, [linkStep]]);
   }
