@@ -9,10 +9,10 @@ import path from 'node:path';
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, 'modules/pulse-engine/cpp');
 const COMMON_FLAGS = '-O1 -g1 -Werror -fno-sanitize-recover=all -D_GLIBCXX_ASSERTIONS';
-const SANITIZERS_BY_BUILD_NAME = {
-  address: 'address,undefined,float-cast-overflow',
-  thread: 'thread',
-};
+const BUILDS = [
+  { name: 'address', sanitizers: 'address,undefined,float-cast-overflow', isThreadOnly: false },
+  { name: 'thread', sanitizers: 'thread', isThreadOnly: true },
+];
 
 function runCommand(command: string, commandArguments: string[]): void {
   const { status, error } = spawnSync(command, commandArguments, { stdio: 'inherit' });
@@ -23,13 +23,14 @@ function runCommand(command: string, commandArguments: string[]): void {
 
 const jobCount = process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? String(availableParallelism());
 
-for (const [buildName, sanitizers] of Object.entries(SANITIZERS_BY_BUILD_NAME)) {
-  const buildDirectory = path.join(ROOT_DIRECTORY, 'build/engine-tests', buildName);
+for (const { name, sanitizers, isThreadOnly } of BUILDS) {
+  const buildDirectory = path.join(ROOT_DIRECTORY, 'build/engine-tests', name);
   console.log(`\nEngine tests with -fsanitize=${sanitizers}`);
   runCommand('cmake', [
     `-S${SOURCE_DIRECTORY}`,
     `-B${buildDirectory}`,
     '-DPULSE_ENGINE_BUILD_TESTS=ON',
+    `-DPULSE_ENGINE_THREAD_TESTS_ONLY=${isThreadOnly}`,
     `-DCMAKE_CXX_FLAGS=${COMMON_FLAGS} -fsanitize=${sanitizers}`,
   ]);
   runCommand('cmake', ['--build', buildDirectory, '--parallel', jobCount]);
