@@ -14,14 +14,6 @@ export interface AutomatedParameter {
 /** The parameters that the host's automation card offers. */
 export const AUTOMATED_PARAMETERS = [
   {
-    address: 0,
-    shortName: 'Rate',
-    name: 'Rate',
-    range: { min: 1, max: 440 },
-    step: 1,
-    formatValue: (rateHz) => `${formatNumber(rateHz)} Hz`,
-  },
-  {
     address: 102,
     shortName: 'Level',
     name: 'Voice 1 level',
@@ -36,6 +28,14 @@ export const AUTOMATED_PARAMETERS = [
     range: PAN_RANGE,
     step: 0.05,
     formatValue: formatPan,
+  },
+  {
+    address: 0,
+    shortName: 'Rate',
+    name: 'Rate, when not synced',
+    range: { min: 1, max: 440 },
+    step: 1,
+    formatValue: (rateHz) => `${formatNumber(rateHz)} Hz`,
   },
   {
     address: 1,
