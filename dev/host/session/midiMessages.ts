@@ -5,7 +5,7 @@ import type { MidiBytes } from '../../engine/WasmPlugin';
 export const NOTE_OFF = 0x80;
 export const NOTE_ON = 0x90;
 export const CONTROL_CHANGE = 0xb0;
-export const PITCH_BEND = 0xe0;
+const PITCH_BEND = 0xe0;
 export const SUSTAIN_CONTROLLER = 64;
 
 export const getMessageType = ([status]: MidiBytes) => status & 0xf0;

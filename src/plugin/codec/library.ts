@@ -4,9 +4,6 @@ import type { PluginLibrary } from '../types';
 import { getNamedPatchWords, readNamedPatch } from './namedPatch';
 import { decodeWords, encodeWords, WordReader } from './words';
 
-/** PULSE_PLUGIN_LIBRARY_FILE_NAME of pulse_plugin.h. */
-export const LIBRARY_FILE_NAME = 'plugin-library.bin';
-
 const LIBRARY_MAGIC = 1330662466;
 const LIBRARY_VERSION = 1;
 
