@@ -149,6 +149,20 @@ test('an edit in the clip editor is heard while the project plays', async ({
   await expect.poll(async () => measurePitchHz(await audio.record(0.5))).toBeCloseTo(330, 0);
 });
 
+test('a clip that follows the tempo below 0.25 Hz is played through its project', async ({
+  page,
+  compose,
+  touch,
+}) => {
+  const clip = { ...buildNamedClip('Slow', 0, 8), pulsesPerBeat: 1 / 8 };
+  await compose.importProject(buildProject([[clip]], { tempoBpm: 60 }));
+  await touch.tap(compose.getClip('Slow'));
+  await expect(compose.getButton('Add voice')).toBeVisible();
+  await compose.tapButton('Play');
+
+  await expect(page.getByText(/^Bar 1, beat [2-4] •/)).toBeVisible();
+});
+
 test('undoing a clip’s insertion in its editor returns to the timeline', async ({ compose }) => {
   await compose.openTab('Compose');
   await compose.createProject('Sketch');

@@ -3,7 +3,7 @@ import { loadComposeStores } from '@/store/compose/composeStores';
 import { createTestStores } from '../support/createTestStores';
 
 /** The Compose stores on real SQLite. `restart` starts again on what has been committed. */
-export async function startCompose(databaseService?) {
+async function startCompose(databaseService?) {
   const core = await createTestStores(databaseService);
   const { projects } = await loadComposeStores(core);
   return {

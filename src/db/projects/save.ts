@@ -17,7 +17,7 @@ interface Changes<Item> {
   deletedIds: string[];
 }
 
-interface PlacedClip {
+interface TrackClip {
   clip: Clip;
   trackId: string;
 }
@@ -36,7 +36,7 @@ function findChanges<Item extends { id: string }>(
 }
 
 /** The clips of `project` that `other` does not hold, as the same object, on the same track. */
-function getUnsharedClips(project: Project | null, other: Project | null): PlacedClip[] {
+function getUnsharedClips(project: Project | null, other: Project | null): TrackClip[] {
   return (project?.tracks ?? []).flatMap(({ id: trackId, clips }) => {
     const otherClips = other?.tracks.find(({ id }) => id === trackId)?.clips;
     if (clips === otherClips) return [];
@@ -56,13 +56,13 @@ async function deleteRows(sql: SqlConnection, table: string, ids: string[]): Pro
 }
 
 async function saveClips(sql: SqlConnection, project: Project, saved: Project | null) {
-  const placedClips = getUnsharedClips(project, saved);
+  const trackClips = getUnsharedClips(project, saved);
   const savedClips = getUnsharedClips(saved, project);
-  const getPatch = ({ clip }: PlacedClip) => clip.patch;
-  const getRow = ({ clip, trackId }: PlacedClip) => convertClipToRow(clip, trackId);
+  const getPatch = ({ clip }: TrackClip) => clip.patch;
+  const getRow = ({ clip, trackId }: TrackClip) => convertClipToRow(clip, trackId);
   const savedPatches = new Set(savedClips.map(getPatch));
-  const patches = placedClips.map(getPatch).filter((patch) => !savedPatches.has(patch));
-  const changes = findChanges(placedClips.map(getRow), savedClips.map(getRow));
+  const patches = trackClips.map(getPatch).filter((patch) => !savedPatches.has(patch));
+  const changes = findChanges(trackClips.map(getRow), savedClips.map(getRow));
 
   await savePatches(sql, 'clip', patches);
   await upsertRows(sql, 'clips', changes.written);

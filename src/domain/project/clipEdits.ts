@@ -11,6 +11,7 @@ import { createId } from '../common/id';
 import { fail, type Result, succeed } from '../common/result';
 import { createPatch } from '../patch/patches';
 import type { Patch, PatchDefinition } from '../patch/types';
+import { getOriginBeat } from './clipPhase';
 import {
   type ClipHandle,
   findNearestFreeBeat,
@@ -19,7 +20,7 @@ import {
   moveHandle,
   quantizeBeat,
 } from './clipTiming';
-import { getClipEndBeat } from './mixing';
+import { BEAT_EPSILON, getClipEndBeat } from './mixing';
 import { countCurvePoints, getMaxBeat, LIMIT_MESSAGES } from './projectLimits';
 import { copyClip, extendToBeat, hasValidOffset, roundUpToBar } from './projects';
 import { findPartitionIndex } from './search';
@@ -184,7 +185,17 @@ export function setClipGain(project: Project, clipId: string, gainDb: number): P
   return replaceClip(project, location, [{ ...location.clip, gainDb }]);
 }
 
-/** A clip that starts to follow the tempo gets a pulse on its start. `undefined` ends following. */
+/** The nearest offset that puts the patch's time zero on a beat. Most clips already have it. */
+function getOffsetOnGrid(clip: Clip, tempoBpm: number): number {
+  const originBeat = getOriginBeat(clip, tempoBpm);
+  const shiftBeats = originBeat - Math.round(originBeat);
+  const offsetSeconds = clip.offsetSeconds + convertBeatsToSeconds(shiftBeats, tempoBpm);
+  const shouldShift =
+    Math.abs(shiftBeats) > BEAT_EPSILON && hasValidOffset({ ...clip, offsetSeconds });
+  return shouldShift ? offsetSeconds : clip.offsetSeconds;
+}
+
+/** Makes a clip follow the tempo, with its pulses on the grid. `undefined` ends following. */
 export function setPulsesPerBeat(
   project: Project,
   clipId: string,
@@ -194,7 +205,7 @@ export function setPulsesPerBeat(
   if (!location) return project;
   const { pulsesPerBeat: previousValue, ...freeClip } = location.clip;
   if (pulsesPerBeat === previousValue) return project;
-  const offsetSeconds = previousValue === undefined ? 0 : freeClip.offsetSeconds;
+  const offsetSeconds = getOffsetOnGrid(location.clip, project.tempoBpm);
   const clip =
     pulsesPerBeat === undefined ? freeClip : { ...freeClip, pulsesPerBeat, offsetSeconds };
   return replaceClip(project, location, [clip]);

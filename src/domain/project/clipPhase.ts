@@ -18,7 +18,7 @@ export function getTempoRateHz(clip: Clip, tempoBpm: number): number | null {
 }
 
 /** The beat of the patch's time zero. */
-function getOriginBeat(clip: Clip, tempoBpm: number): number {
+export function getOriginBeat(clip: Clip, tempoBpm: number): number {
   return clip.startBeat - convertSecondsToBeats(clip.offsetSeconds, tempoBpm);
 }
 

@@ -4,19 +4,12 @@ import { hasChanges } from '../common/hasChanges';
 import { createId } from '../common/id';
 import { fail, type Result, succeed } from '../common/result';
 import { LIMIT_MESSAGES } from './projectLimits';
-import { createProject, getNumberedName } from './projects';
+import { getNumberedName } from './projects';
 import type { Project, Track } from './types';
-
-const STARTER_TRACK_NAMES = ['Track 1', 'Track 2', 'Track 3'];
 
 export function createTrack(name: string): Track {
   const volumeDb = DEFAULT_LEVEL_DB;
   return { id: createId(), name, volumeDb, pan: 0, mute: false, solo: false, clips: [] };
-}
-
-/** What "New project" creates: a few empty tracks to layer clips on. */
-export function createStarterProject(name: string): Project {
-  return { ...createProject(name), tracks: STARTER_TRACK_NAMES.map(createTrack) };
 }
 
 export function addTrack(project: Project): Result<Project> {

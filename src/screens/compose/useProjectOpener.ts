@@ -1,7 +1,7 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 
 import { getNumberedName } from '@/domain/project/projects';
-import { createStarterProject } from '@/domain/project/trackEdits';
+import { createStarterProject } from '@/domain/project/starterProject';
 import { useDialogs } from '@/modals/dialogStore';
 import { getNameField } from '@/modals/promptPresets';
 import { useComposeStores } from '@/store/compose/composeStores';

@@ -29,8 +29,10 @@ export function createProjectRepository(
 
   return {
     async load(projectId) {
-      const unsaved = unsavedProjects.get(projectId);
-      return unsaved?.latest ?? database.read((sql) => loadProject(sql, projectId));
+      const getUnsaved = () => unsavedProjects.get(projectId)?.latest;
+      const project = getUnsaved() ?? (await database.read((sql) => loadProject(sql, projectId)));
+      // A save that was scheduled during the read is queued behind it.
+      return getUnsaved() ?? project;
     },
 
     save(project, previous, onSaved) {

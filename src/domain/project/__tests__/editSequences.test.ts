@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { parseProjectFile, serializeProjectFile } from '@/export/projectFile';
 import { createHistoryStore } from '@/store/historyStore';
 
 import { applyRandomEdit, editSequenceArbitrary } from '../../../../test/compose/editArbitraries';
@@ -61,6 +62,14 @@ describe('after any sequence of edits', () => {
         getLastClipEndBeat(project) <= project.lengthBeats &&
         convertBeatsToSeconds(project.lengthBeats, project.tempoBpm) <= 7200,
     );
+  });
+
+  it('the project’s file can be imported again', () => {
+    const property = fc.property(editSequenceArbitrary, (edits) => {
+      const text = serializeProjectFile(edits.reduce(applyRandomEdit, initialProject));
+      expect(parseProjectFile(text)).toMatchObject({ ok: true });
+    });
+    fc.assert(property, PARAMETERS);
   });
 
   it('undoing all of them restores the start', () => {

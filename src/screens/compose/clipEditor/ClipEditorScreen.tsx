@@ -10,6 +10,7 @@ import { UndoRedoButtons } from '@/components/controls/UndoRedoButtons';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PatchEditor } from '@/components/patchEditor/PatchEditor';
 import { SyncedRateCard } from '@/components/patchEditor/SyncedRateCard';
+import { RATE_RANGE_HZ } from '@/constants/limits';
 import { type ClipLocation, setPulsesPerBeat } from '@/domain/project/clipEdits';
 import { getTempoRateHz } from '@/domain/project/clipPhase';
 import { formatBarAndBeat } from '@/domain/project/time';
@@ -24,7 +25,7 @@ import {
   type PlayableEditor,
 } from '@/store/patchEditor/createPlayableEditor';
 import { PatchEditorContext } from '@/store/patchEditor/patchEditorStore';
-import { usePlayback, usePlaybackStore } from '@/store/playback/playbackStore';
+import { usePlaybackStore } from '@/store/playback/playbackStore';
 
 import { ClipSettingsSheet } from '../project/ClipSettingsSheet';
 import { useClipLocation } from '../project/useSelectedItem';
@@ -71,19 +72,24 @@ function ClipEditor({ session, location }: { session: ProjectSession; location: 
   const { clip, track } = location;
   const navigation = useComposeNavigation();
   const isFocused = useIsFocused();
-  const cue = usePlayback((state) => state.cue);
+  const { cue, release } = usePlaybackStore().getState();
   const playableEditor = usePlayableEditor(session, clip);
   const tempoBpm = useProject(session, (project) => project.tempoBpm);
   const { edit } = session.history.getState();
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
 
-  const auditionMotion = usePatchMotion(isFocused ? getAuditionSourceId(clip) : null);
+  const tempoRateHz = getTempoRateHz(clip, tempoBpm) ?? undefined;
+  // The tempo can give a rate below a patch's range, which only the project can play.
+  const canPlayAlone = tempoRateHz === undefined || tempoRateHz >= RATE_RANGE_HZ.min;
+  const auditionSourceId = getAuditionSourceId(clip);
+  const auditionMotion = usePatchMotion(isFocused ? auditionSourceId : null);
   const projectMotion = usePatchMotion(isFocused ? session.sourceId : null, getEngineKey(clip.id));
   const motion = useDerivedValue(() => auditionMotion.get() ?? projectMotion.get());
 
   useEffect(() => {
-    if (isFocused) cue(playableEditor.getSource());
-  }, [isFocused, cue, playableEditor]);
+    if (!canPlayAlone) release(auditionSourceId);
+    if (isFocused) cue(canPlayAlone ? playableEditor.getSource() : session.getSource());
+  }, [canPlayAlone, auditionSourceId, isFocused, cue, release, playableEditor, session]);
 
   const { pulsesPerBeat } = clip;
   const rateCard =
@@ -109,11 +115,7 @@ function ClipEditor({ session, location }: { session: ProjectSession; location: 
           onPress={() => setAreSettingsOpen(true)}
         />
       </ScreenHeader>
-      <PatchEditor
-        motion={motion}
-        rateCard={rateCard}
-        ringRateHz={getTempoRateHz(clip, tempoBpm) ?? undefined}
-      />
+      <PatchEditor motion={motion} rateCard={rateCard} ringRateHz={tempoRateHz} />
       <ClipSettingsSheet
         session={session}
         clipId={clip.id}

@@ -5,10 +5,8 @@ import { useEffect, useState } from 'react';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 
+import { REPEATED_TAP_MS } from '../repeatedTap';
 import type { ExportStatus } from './exportStore';
-
-/** Longer than the gap between the taps of a double tap. */
-const REPEATED_TAP_MS = 400;
 
 interface ExportActionsProps {
   statusKind: ExportStatus['kind'];

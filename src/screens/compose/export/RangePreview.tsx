@@ -1,18 +1,15 @@
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
 import { RADIUS } from '@/constants/tokens';
 import { isTrackAudible } from '@/domain/project/mixing';
-import { MINIATURE_COLUMN_COUNT, summarizeProject } from '@/domain/project/summary';
+import { summarizeProject } from '@/domain/project/summary';
 import type { BeatRange, Project } from '@/domain/project/types';
 import { useContainerSize } from '@/hooks/useContainerSize';
 import { addAlpha, createThemedStyles, getPaletteColor, useColors } from '@/theme/theme';
 
+import { MINIATURE_INSET, MiniatureBlocks } from '../MiniatureBlocks';
+
 const HEIGHT = 44;
-const INSET = 6;
-const MAX_LANE_HEIGHT = 9;
-const BLOCK_GAP = 1.5;
-const MIN_BLOCK_WIDTH = 3;
 const SILENT_OPACITY = 0.25;
 const SHADE_OPACITY = 0.78;
 
@@ -28,32 +25,24 @@ export function RangePreview({ project, range }: RangePreviewProps) {
   const colors = useColors();
   const [{ width }, onLayout] = useContainerSize();
   const { tracks, lengthBeats } = project;
-  const innerWidth = width - 2 * INSET;
-  const columnWidth = innerWidth / MINIATURE_COLUMN_COUNT;
-  const laneHeight = Math.min(MAX_LANE_HEIGHT, (HEIGHT - 2 * INSET) / tracks.length);
-  const top = (HEIGHT - laneHeight * tracks.length + BLOCK_GAP) / 2;
   const audibility = tracks.map((track) => isTrackAudible(track, tracks));
-  const getX = (beat: number) => INSET + (beat / lengthBeats) * innerWidth;
+  const getColor = (trackIndex: number) =>
+    audibility[trackIndex]
+      ? getPaletteColor(colors, trackIndex)
+      : addAlpha(colors.textSecondary, SILENT_OPACITY);
+  const getX = (beat: number) =>
+    MINIATURE_INSET + (beat / lengthBeats) * (width - 2 * MINIATURE_INSET);
 
   return (
     <View aria-hidden onLayout={onLayout} style={styles.preview}>
       {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
-          {summarizeProject(project).blocks.map(({ trackIndex, startColumn, endColumn }) => (
-            <Rect
-              key={`${trackIndex}:${startColumn}:${endColumn}`}
-              x={INSET + startColumn * columnWidth + BLOCK_GAP / 2}
-              y={top + trackIndex * laneHeight}
-              width={Math.max(MIN_BLOCK_WIDTH, (endColumn - startColumn) * columnWidth - BLOCK_GAP)}
-              height={laneHeight - BLOCK_GAP}
-              rx={2}
-              fill={
-                audibility[trackIndex] ? getPaletteColor(colors, trackIndex) : colors.textSecondary
-              }
-              opacity={audibility[trackIndex] ? 1 : SILENT_OPACITY}
-            />
-          ))}
-        </Svg>
+        <MiniatureBlocks
+          blocks={summarizeProject(project).blocks}
+          laneCount={tracks.length}
+          width={width}
+          height={HEIGHT}
+          getColor={getColor}
+        />
       )}
       {width > 0 && range && (
         <>

@@ -82,7 +82,7 @@ function ClipButtons({ clipId, actions }: { clipId: string; actions: ClipActions
 }
 
 function RatePointButtons({ session, point }: { session: ProjectSession; point: RatePoint }) {
-  const { promptForMultiplier, promptForPosition, remove } = useRatePointActions(session);
+  const { promptForMultiplier, promptForPosition, removePoint } = useRatePointActions(session);
   const multiplierText = formatMultiplier(point.multiplier);
   const positionText = formatPosition(point.beat);
   return (
@@ -104,7 +104,7 @@ function RatePointButtons({ session, point }: { session: ProjectSession; point: 
         title="Delete"
         label="Delete rate point"
         isDestructive
-        onPress={() => remove(point)}
+        onPress={() => removePoint(point)}
       />
     </>
   );

@@ -26,14 +26,18 @@ export function useRatePointActions(session: ProjectSession) {
   const dialogs = useDialogs();
   const applyEdit = useProjectEdit(session);
 
-  function add(point: RatePoint) {
+  function addPoint(point: RatePoint) {
     const isAdded = applyEdit((project) => addRatePoint(project, point));
     if (isAdded) session.selection.setState({ selectedId: point.id });
   }
 
   function addAtPlayhead() {
     const beat = session.getPlayheadBeat();
-    add({ id: createId(), beat, multiplier: getMultiplier(session.getProject().ratePoints, beat) });
+    addPoint({
+      id: createId(),
+      beat,
+      multiplier: getMultiplier(session.getProject().ratePoints, beat),
+    });
   }
 
   function promptForMultiplier(point: RatePoint) {
@@ -59,10 +63,10 @@ export function useRatePointActions(session: ProjectSession) {
     });
   }
 
-  function remove(point: RatePoint) {
+  function removePoint(point: RatePoint) {
     applyEdit((project) => removeRatePoint(project, point.id));
     session.selection.setState({ selectedId: null });
   }
 
-  return { add, addAtPlayhead, promptForMultiplier, promptForPosition, remove };
+  return { addPoint, addAtPlayhead, promptForMultiplier, promptForPosition, removePoint };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -108,8 +108,13 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   timeline: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
-  // The surface takes every touch, so that a tile can unmount under a finger.
-  surface: { flex: 1, overflow: 'hidden', pointerEvents: 'box-only' },
+  surface: {
+    flex: 1,
+    overflow: 'hidden',
+    // 'box-only' keeps a touch when a tile unmounts under the finger. Android keeps it anyway, and
+    // TalkBack cannot explore the children of such a view.
+    pointerEvents: Platform.OS === 'android' ? 'auto' : 'box-only',
+  },
   lanes: {
     flex: 1,
     marginTop: RULER_HEIGHT,

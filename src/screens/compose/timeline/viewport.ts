@@ -33,7 +33,7 @@ export interface Viewport {
   pixelsPerBeat: SharedValue<number>;
   isPinching: SharedValue<boolean>;
   /** Times on the scale of `Date.now()`: until when a fling is fast, and following is paused. */
-  coastEndMs: SharedValue<number>;
+  momentumEndMs: SharedValue<number>;
   followResumeMs: SharedValue<number>;
 }
 
@@ -56,9 +56,9 @@ export function useViewport(limits: ScrollLimits): Viewport {
   const scrollY = useSharedValue(0);
   const pixelsPerBeat = useSharedValue(initialZoom);
   const isPinching = useSharedValue(false);
-  const coastEndMs = useSharedValue(0);
+  const momentumEndMs = useSharedValue(0);
   const followResumeMs = useSharedValue(0);
-  return { scrollBeat, scrollY, pixelsPerBeat, isPinching, coastEndMs, followResumeMs };
+  return { scrollBeat, scrollY, pixelsPerBeat, isPinching, momentumEndMs, followResumeMs };
 }
 
 /** Moves a view up and down with the lanes. */

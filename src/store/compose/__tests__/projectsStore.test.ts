@@ -1,6 +1,6 @@
 import { setClipGain } from '@/domain/project/clipEdits';
 import { createDemoProject } from '@/domain/project/demoProject';
-import { createStarterProject } from '@/domain/project/trackEdits';
+import { createStarterProject } from '@/domain/project/starterProject';
 
 import { buildClip, buildProject } from '../../../../test/compose/projects';
 import { startSession } from '../../../../test/compose/stores';
@@ -85,6 +85,18 @@ describe('the project list', () => {
     await app.projects.getState().renameProject(app.session.projectId, 'Renamed');
     await app.flush();
     expect(listNames(await app.restart())).toContain('Renamed');
+  });
+
+  it('keeps a rename when the project is opened at the same time', async () => {
+    const app = await startWithOneClip();
+    const { addProject, renameProject, openProject } = app.projects.getState();
+    addProject(createStarterProject('Other'));
+    const { projectId } = app.session;
+    const [, session] = await Promise.all([
+      renameProject(projectId, 'Renamed'),
+      openProject(projectId),
+    ]);
+    expect(session.getProject().name).toBe('Renamed');
   });
 
   it('duplicates a project with its unsaved edits', async () => {

@@ -106,7 +106,7 @@ export function endDrag({ state, onDragEnd }: DragController, shouldCommit: bool
 }
 
 /** −1 to 1. It is 0 away from the edges, and where the finger has not moved towards the edge. */
-function getEdgePressure(position: number, startPosition: number, extent: number): number {
+function getEdgeScrollFactor(position: number, startPosition: number, extent: number): number {
   'worklet';
   const lowEdge = Math.min(EDGE_ZONE, startPosition - EDGE_ZONE / 4);
   const highEdge = Math.max(extent - EDGE_ZONE, startPosition + EDGE_ZONE / 4);
@@ -121,15 +121,15 @@ export function scrollAtEdges(controller: DragController, elapsedSeconds: number
   const drag = state.active.get();
   if (!drag?.finger) return;
   const { target, start, finger } = drag;
-  const pressureX = getEdgePressure(finger.x, start.x, limits.viewWidth);
-  const pressureY =
+  const factorX = getEdgeScrollFactor(finger.x, start.x, limits.viewWidth);
+  const factorY =
     target.kind === 'move'
-      ? getEdgePressure(finger.y - RULER_HEIGHT, start.y - RULER_HEIGHT, limits.viewHeight)
+      ? getEdgeScrollFactor(finger.y - RULER_HEIGHT, start.y - RULER_HEIGHT, limits.viewHeight)
       : 0;
-  if (pressureX === 0 && pressureY === 0) return;
+  if (factorX === 0 && factorY === 0) return;
 
   const lengthBeats = target.kind === 'range' ? limits.lengthBeats : geometry.get().maxBeat;
   const distance = EDGE_SCROLL_SPEED * elapsedSeconds;
-  scrollBy(viewport, { ...limits, lengthBeats }, pressureX * distance, pressureY * distance);
+  scrollBy(viewport, { ...limits, lengthBeats }, factorX * distance, factorY * distance);
   moveDrag(controller, finger);
 }

@@ -7,7 +7,7 @@ import type { BeatRange } from '@/domain/project/types';
 
 import { snapBeat } from '../grid';
 import { scrollBy, type ScrollLimits, type Viewport, zoomBy } from '../viewport';
-import { coastHorizontally, coastVertically } from './coasting';
+import { startMomentumX, startMomentumY } from './momentumScroll';
 import {
   type DragController,
   endDrag,
@@ -31,8 +31,8 @@ export interface TouchState {
   start: SurfacePoint;
   /** What the touch has turned out to be; a scroll keeps to the axis on which it began. */
   mode: 'undecided' | 'drag' | 'scrollX' | 'scrollY' | 'pinch';
-  /** The touch stopped a coasting scroll, so it is not a tap. */
-  isBraking: boolean;
+  /** The touch stopped a momentum scroll, so it is not a tap. */
+  hasStoppedMomentum: boolean;
 }
 
 export interface TimelineGestureOptions {
@@ -72,20 +72,20 @@ function createPan({ controller, touch, selectedClip, loop }: TimelineGestureOpt
       touch.set({
         start: { x, y },
         mode: 'undecided',
-        isBraking: Date.now() < viewport.coastEndMs.get(),
+        hasStoppedMomentum: Date.now() < viewport.momentumEndMs.get(),
       });
-      viewport.coastEndMs.set(0);
+      viewport.momentumEndMs.set(0);
       viewport.followResumeMs.set(Infinity);
       cancelAnimation(viewport.scrollBeat);
       cancelAnimation(viewport.scrollY);
     })
     .onStart(({ x, y, numberOfPointers }) => {
       'worklet';
-      const { start, mode, isBraking } = touch.get();
+      const { start, mode, hasStoppedMomentum } = touch.get();
       if (mode !== 'undecided') return;
       const point = getTimelinePoint(viewport, start);
       // Repeated swipes keep scrolling, whatever passes under the finger.
-      const canDrag = numberOfPointers === 1 && !isBraking;
+      const canDrag = numberOfPointers === 1 && !hasStoppedMomentum;
       const target = canDrag && findDragTarget(getScene(controller), point, selectedClip, loop);
       if (target) startDrag(controller, target, start);
       const scrollMode = Math.abs(x - start.x) >= Math.abs(y - start.y) ? 'scrollX' : 'scrollY';
@@ -102,8 +102,8 @@ function createPan({ controller, touch, selectedClip, loop }: TimelineGestureOpt
       'worklet';
       const { mode } = touch.get();
       endDrag(controller, hasSucceeded);
-      if (mode === 'scrollX') coastHorizontally(viewport, limits, velocityX);
-      if (mode === 'scrollY') coastVertically(viewport, limits, velocityY);
+      if (mode === 'scrollX') startMomentumX(viewport, limits, velocityX);
+      if (mode === 'scrollY') startMomentumY(viewport, limits, velocityY);
     })
     .onFinalize(() => {
       'worklet';
@@ -162,8 +162,8 @@ function createTap({ controller, touch, onTap }: TimelineGestureOptions) {
     .maxDistance(TOUCH_SLOP)
     .onStart(({ x, y }) => {
       'worklet';
-      const { mode, isBraking } = touch.get();
-      if (mode !== 'undecided' || isBraking) return;
+      const { mode, hasStoppedMomentum } = touch.get();
+      if (mode !== 'undecided' || hasStoppedMomentum) return;
       const point = getTimelinePoint(controller.viewport, { x, y });
       scheduleOnRN(onTap, snapPoint(controller, point), getItemTarget(controller, point));
     });
@@ -189,6 +189,6 @@ export function createHeaderGesture(viewport: Viewport, limits: ScrollLimits) {
     })
     .onEnd(({ velocityY }) => {
       'worklet';
-      coastVertically(viewport, limits, velocityY);
+      startMomentumY(viewport, limits, velocityY);
     });
 }

@@ -13,7 +13,11 @@ import type { ClipAddress, Draft, DragTarget } from './types';
 import { useProjectGeometry } from './useProjectGeometry';
 import { useTouchActions } from './useTouchActions';
 
-const IDLE_TOUCH: TouchState = { start: { x: 0, y: 0 }, mode: 'undecided', isBraking: false };
+const IDLE_TOUCH: TouchState = {
+  start: { x: 0, y: 0 },
+  mode: 'undecided',
+  hasStoppedMomentum: false,
+};
 /** A long frame must not throw the view far. */
 const MAX_FRAME_MS = 50;
 

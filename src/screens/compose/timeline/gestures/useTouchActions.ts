@@ -9,12 +9,11 @@ import { useSettings } from '@/store/settingsStore';
 
 import { useProjectEdit } from '../../project/useProjectEdit';
 import { useRatePointActions } from '../../project/useRatePointActions';
+import { REPEATED_TAP_MS } from '../../repeatedTap';
 import type { TimelineContextValue } from '../timelineContext';
 import { getSnappedMultiplier } from './draft';
 import { findTrackIndex } from './hitTest';
 import type { Draft, DragTarget, TimelinePoint } from './types';
-
-const REPEATED_TAP_MS = 300;
 
 /**
  * Returns a function that tells whether the selection has only just changed. The second half of a
@@ -50,7 +49,7 @@ export function useTouchActions({ session, layout, clipActions }: TimelineContex
     if (activeTrackId === null && y < layout.contentHeight) {
       const { rateLaneTop, rateLaneHeight } = layout;
       const multiplier = getSnappedMultiplier(y - rateLaneTop, rateLaneHeight, isSnapEnabled);
-      ratePointActions.add({ id: createId(), beat, multiplier });
+      ratePointActions.addPoint({ id: createId(), beat, multiplier });
       return;
     }
     // The tap that ends a selection leaves the playhead alone.

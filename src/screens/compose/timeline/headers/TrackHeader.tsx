@@ -148,6 +148,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: MIN_TOUCH_SIZE,
     paddingHorizontal: 4,
     paddingVertical: 7,
+    // On Android a touch passes through a view without a background, to the menu's target.
+    backgroundColor: colors.surface,
   },
   key: {
     flex: 1,

@@ -28,21 +28,21 @@ export function ViewButtons({ limits, playheadBeat }: ViewButtonsProps) {
   const dialogs = useDialogs();
   const startBeat = useLoop(session)?.startBeat ?? 0;
 
-  function rewind() {
+  function seekToStart() {
     session.seek(startBeat);
     scheduleOnUI(revealBeats, viewport, limits, { startBeat, endBeat: startBeat });
   }
 
   /** Keeps the playhead in place if it is in view, and otherwise the left edge. */
-  function zoom(factor: number) {
+  function zoomTimeline(factor: number) {
     const playheadX = getBeatX(viewport, playheadBeat.get());
     const focalX = playheadX > 0 && playheadX < limits.viewWidth ? playheadX : 0;
     scheduleOnUI(zoomBy, viewport, limits, factor, focalX);
   }
 
   const zoomActions: MenuAction[] = [
-    { title: 'Zoom out', icon: ZoomOut, onPress: () => zoom(1 / ZOOM_STEP) },
-    { title: 'Zoom in', icon: ZoomIn, onPress: () => zoom(ZOOM_STEP) },
+    { title: 'Zoom out', icon: ZoomOut, onPress: () => zoomTimeline(1 / ZOOM_STEP) },
+    { title: 'Zoom in', icon: ZoomIn, onPress: () => zoomTimeline(ZOOM_STEP) },
     {
       title: 'Show the whole project',
       icon: MoveHorizontal,
@@ -51,7 +51,7 @@ export function ViewButtons({ limits, playheadBeat }: ViewButtonsProps) {
   ];
   const showZoomMenu = () => dialogs.showMenu({ title: 'Zoom', actions: zoomActions });
   const actions = [
-    { title: 'Go to start', icon: SkipBack, onPress: rewind },
+    { title: 'Go to start', icon: SkipBack, onPress: seekToStart },
     ...(layout.hasWideHeaders
       ? zoomActions
       : [{ title: 'Zoom', icon: ZoomIn, onPress: showZoomMenu }]),

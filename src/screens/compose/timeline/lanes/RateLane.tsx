@@ -21,7 +21,7 @@ const MAX_ELEMENTS_PER_TILE = 24;
 const ACCESSIBILITY_ACTIONS = [
   { name: 'activate', label: 'Type the multiplier' },
   { name: 'promptForPosition', label: 'Type the position' },
-  { name: 'remove', label: 'Delete' },
+  { name: 'removePoint', label: 'Delete' },
 ];
 
 /** The rate lane within one tile. */
@@ -74,7 +74,7 @@ function RatePointElement({ point, tile }: { point: RatePoint; tile: Tile }) {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityTap={() => actions.promptForMultiplier(point)}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-        if (actionName === 'remove' || actionName === 'promptForPosition')
+        if (actionName === 'removePoint' || actionName === 'promptForPosition')
           actions[actionName](point);
         else actions.promptForMultiplier(point);
       }}

@@ -19,7 +19,7 @@ import { CLIP_INSET, CLIP_RADIUS } from '../layout';
 import { useTimeline } from '../timelineContext';
 import { getBeatX } from '../viewport';
 import { AnimatedPath, EMPTY_PATH } from './AnimatedPath';
-import { ClipGhost } from './ClipGhost';
+import { ClipDragPreview } from './ClipDragPreview';
 import { getSpanStyle, spanStyles } from './spanStyle';
 
 const FADE_HANDLE_SIZE = 13;
@@ -59,7 +59,7 @@ export function ClipSelection({ location, dragKind, dragState }: ClipSelectionPr
       {dragKind && (
         <Animated.View style={[spanStyles.span, styles.cover, coverFrame, coverStyle]} />
       )}
-      {dragKind === 'move' && <ClipGhost location={location} offset={dragState.offset} />}
+      {dragKind === 'move' && <ClipDragPreview location={location} offset={dragState.offset} />}
       <Animated.View aria-hidden style={[styles.lane, { height: layout.laneHeight }, laneStyle]}>
         <Outline frame={frame} colors={dragKind && dragKind !== 'move' ? colors : null} />
         {dragKind !== 'move' &&

@@ -14,7 +14,7 @@ import { CLIP_INSET, CLIP_RADIUS } from '../layout';
 import { useTimeline } from '../timelineContext';
 import { getBeatAtX, getBeatX, type Viewport } from '../viewport';
 
-interface ClipGhostProps {
+interface ClipDragPreviewProps {
   location: ClipLocation;
   offset: SharedValue<DragOffset>;
 }
@@ -29,7 +29,7 @@ function getLiftedSpan({ clip }: ClipLocation, viewport: Viewport, viewWidth: nu
 }
 
 /** A copy of the clip that follows the finger. It is drawn once, when the move starts. */
-export function ClipGhost({ location, offset }: ClipGhostProps) {
+export function ClipDragPreview({ location, offset }: ClipDragPreviewProps) {
   const styles = useStyles();
   const { layout, viewport } = useTimeline();
   const { clip, trackIndex } = location;
@@ -54,7 +54,7 @@ export function ClipGhost({ location, offset }: ClipGhostProps) {
   return (
     <Animated.View
       aria-hidden
-      style={[styles.ghost, { top, width, height: layout.clipHeight }, positionStyle]}
+      style={[styles.preview, { top, width, height: layout.clipHeight }, positionStyle]}
     >
       {tiles.map((tile, index) => (
         <View key={index} style={[styles.tile, { left: index * TILE_WIDTH }]}>
@@ -67,7 +67,7 @@ export function ClipGhost({ location, offset }: ClipGhostProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  ghost: {
+  preview: {
     position: 'absolute',
     left: 0,
     overflow: 'hidden',

@@ -7,10 +7,10 @@ import { getScrollBeatRange, type ScrollLimits, type Viewport } from '../viewpor
 /** In points per second. A slower release leaves the view where it is. */
 const MIN_FLING_SPEED = 150;
 /** A touch within this time after a fling only stops it. */
-const FAST_COAST_MS = 500;
+const FAST_MOMENTUM_MS = 500;
 
 /** `velocity` is the finger's, in points per second; `value` counts in units of `unitSize` points. */
-function coast(
+function startMomentum(
   viewport: Viewport,
   value: SharedValue<number>,
   range: NumberRange,
@@ -19,19 +19,19 @@ function coast(
 ): void {
   'worklet';
   if (Math.abs(velocity) < MIN_FLING_SPEED || range.min === range.max) return;
-  const { coastEndMs } = viewport;
-  coastEndMs.set(Date.now() + FAST_COAST_MS);
+  const { momentumEndMs } = viewport;
+  momentumEndMs.set(Date.now() + FAST_MOMENTUM_MS);
   const config = { velocity: -velocity, velocityFactor: 1 / unitSize };
   value.set(withDecay({ ...config, clamp: [range.min, range.max] }));
 }
 
-export function coastHorizontally(viewport: Viewport, limits: ScrollLimits, velocityX: number) {
+export function startMomentumX(viewport: Viewport, limits: ScrollLimits, velocityX: number) {
   'worklet';
   const zoom = viewport.pixelsPerBeat.get();
-  coast(viewport, viewport.scrollBeat, getScrollBeatRange(limits, zoom), velocityX, zoom);
+  startMomentum(viewport, viewport.scrollBeat, getScrollBeatRange(limits, zoom), velocityX, zoom);
 }
 
-export function coastVertically(viewport: Viewport, limits: ScrollLimits, velocityY: number) {
+export function startMomentumY(viewport: Viewport, limits: ScrollLimits, velocityY: number) {
   'worklet';
-  coast(viewport, viewport.scrollY, { min: 0, max: limits.maxScrollY }, velocityY, 1);
+  startMomentum(viewport, viewport.scrollY, { min: 0, max: limits.maxScrollY }, velocityY, 1);
 }
