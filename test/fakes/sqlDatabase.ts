@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import { openDatabase } from '@/db/openDatabase';
+import type { SqlConnection, SqlValue } from '@/db/types';
 
 /**
  * A DatabaseService on real SQLite (sql.js), in memory. The data survives closing, as a file would.
@@ -17,7 +18,7 @@ export async function createSqlDatabaseService(fileBytes?: Uint8Array) {
     if (shouldFail(source)) throw new Error('database or disk is full');
   }
 
-  function query(source: string, params = []) {
+  function query(source: string, params: SqlValue[] = []) {
     const statement = database.prepare(source, params);
     const rows = [];
     while (statement.step()) rows.push(statement.getAsObject());
@@ -25,7 +26,7 @@ export async function createSqlDatabaseService(fileBytes?: Uint8Array) {
     return rows;
   }
 
-  const connection = {
+  const connection: SqlConnection = {
     async execAsync(source) {
       checkStatement(source);
       database.exec(source);
@@ -34,9 +35,9 @@ export async function createSqlDatabaseService(fileBytes?: Uint8Array) {
       checkStatement(source);
       database.run(source, params);
     },
-    async getAllAsync(source, params) {
+    async getAllAsync<Row>(source: string, params: SqlValue[]) {
       checkStatement(source);
-      return query(source, params);
+      return query(source, params) as Row[];
     },
     async closeAsync() {},
   };
