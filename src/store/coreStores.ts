@@ -39,7 +39,7 @@ export async function loadCoreStores(database: Database, engine: AudioEngine): P
   const playback = createPlaybackStore(engine);
   const storedPatch = stored.workingPatches[0];
   const lab = createLab({ storedPatch, autosave, library, playback, settings });
-  const { cue, interrupt, setBufferFrames } = playback.getState();
+  const { cue, interrupt, reportFailure, setBufferFrames } = playback.getState();
 
   engine.setMasterLevel(stored.settings.masterLevel);
   await setBufferFrames(stored.settings.bufferFrames);
@@ -54,11 +54,9 @@ export async function loadCoreStores(database: Database, engine: AudioEngine): P
     if (!cuedSource) cue(lab.getSource());
   });
 
-  const unsubscribe = engine.subscribeToInterruptions((reason) => {
-    const { playingSource } = playback.getState();
-    interrupt();
-    if (reason === 'failed') playback.setState({ failedSource: playingSource });
-  });
+  const unsubscribe = engine.subscribeToInterruptions((reason) =>
+    reason === 'failed' ? reportFailure() : interrupt(),
+  );
 
   function dispose() {
     unsubscribe();

@@ -9,6 +9,7 @@ import { createHistoryStore, type HistoryStore } from './historyStore';
 import type { LibraryStore } from './libraryStore';
 import { createPatchDocument } from './patchEditor/createPatchDocument';
 import { createPlayableEditor, type PlayableEditor } from './patchEditor/createPlayableEditor';
+import { getSoundingPatch } from './patchEditor/patchEditorStore';
 import type { PlaybackStore } from './playback/playbackStore';
 import type { SettingsStore } from './settingsStore';
 
@@ -30,7 +31,7 @@ export interface Lab extends PlayableEditor {
   loadNewPatch(): void;
   /** Stores `definition` as one of the user's presets, once, and loads it. */
   openCopy(definition: PatchDefinition): void;
-  /** Names the working patch, and stores a copy of it. */
+  /** Names the working patch, and stores a copy of what sounds, a running glide included. */
   saveCopy(kind: 'preset' | 'savedClip', name: string): Patch;
 }
 
@@ -45,9 +46,11 @@ export function createLab({ storedPatch, autosave, library, playback, settings }
     origin: 'Lab',
   });
 
-  history.subscribe(({ present }) => {
+  // During a take the patch has no rate curve, so the stored one is kept until the take ends.
+  playableEditor.editor.subscribe(({ patch, isRecording }, previous) => {
+    if (isRecording || (patch === previous.patch && !previous.isRecording)) return;
     const { schedule } = autosave.getState();
-    schedule('workingPatch', { write: (sql) => savePatches(sql, 'working', [present]) });
+    schedule('workingPatch', { write: (sql) => savePatches(sql, 'working', [patch]) });
   });
 
   function keepUnsavedWork() {
@@ -88,7 +91,7 @@ export function createLab({ storedPatch, autosave, library, playback, settings }
     saveCopy(kind, name) {
       playableEditor.editor.getState().stopRecording();
       history.getState().amend((patch) => ({ ...patch, name }));
-      return addPatch(kind, history.getState().present);
+      return addPatch(kind, getSoundingPatch(playableEditor.editor.getState()));
     },
   };
 }

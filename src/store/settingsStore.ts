@@ -57,5 +57,4 @@ export function createSettingsStore(settings: Settings, autosave: AutosaveStore)
   }));
 }
 
-export const [SettingsContext, useSettings, useSettingsStore] =
-  createStoreContext<SettingsState>('SettingsStore');
+export const [SettingsContext, useSettings] = createStoreContext<SettingsState>('SettingsStore');

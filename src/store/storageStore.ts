@@ -70,9 +70,10 @@ export function createStorageStore(services: AppServices): StoreApi<StorageState
       set({ status: { kind: 'loading' } });
       try {
         if (status.kind === 'ready') await closeStores(status.stores);
-        await services.database.deleteFile();
         await services.files.deleteExports();
         await services.pluginLibrary.deletePluginLibrary();
+        // Last, because only this call fails when it is repeated.
+        await services.database.deleteFile();
       } catch {
         set({ status: { kind: 'failed', failure: 'notDeleted' } });
         return;

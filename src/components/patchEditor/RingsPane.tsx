@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useContainerSize } from '@/hooks/useContainerSize';
+import { usePatchEditor } from '@/store/patchEditor/patchEditorStore';
 
 import type { Motion } from '../rings/RingMotion';
 import { EditorRings } from './EditorRings';
@@ -16,6 +18,13 @@ interface RingsPaneProps {
 /** The editor's rings at the largest size that fits, with Record in the corner that they leave. */
 export function RingsPane({ motion, rateHz, canRecord }: RingsPaneProps) {
   const [{ width, height }, onLayout] = useContainerSize();
+  const stopRecording = usePatchEditor((state) => state.stopRecording);
+
+  // A take must not run on once its Finish button is gone.
+  useEffect(() => {
+    if (!canRecord) stopRecording();
+  }, [canRecord, stopRecording]);
+
   const size = Math.floor(Math.min(width, height));
   return (
     <View onLayout={onLayout} style={styles.pane}>

@@ -1,5 +1,3 @@
-import Metronome from 'lucide-react-native/icons/metronome';
-
 import { PULSES_PER_BEAT_RANGE } from '@/constants/limits';
 import { formatNumber } from '@/domain/common/format';
 import { isInRange } from '@/domain/common/math';
@@ -10,15 +8,13 @@ import {
 } from '@/domain/music/pulsesPerBeat';
 import { formatRate } from '@/domain/music/rates';
 import { useDialogs } from '@/modals/dialogStore';
-import { getNumberField } from '@/modals/promptPresets';
+import { getPulsesPerBeatField } from '@/modals/promptPresets';
 import { usePatchEditorStore } from '@/store/patchEditor/patchEditorStore';
 
 import { RateReadout } from '../controls/RateReadout';
 import { RateSlider } from '../controls/RateSlider';
 import { OctaveChips } from './OctaveChips';
 import { RateCardLayout } from './RateCardLayout';
-
-const SUGGESTIONS = ['0.25', '0.5', '1', '2', '3', '4'];
 
 interface SyncedRateCardProps {
   pulsesPerBeat: number;
@@ -35,11 +31,8 @@ export function SyncedRateCard({ pulsesPerBeat, tempoBpm, onChange }: SyncedRate
 
   function promptForValue() {
     dialogs.prompt({
-      ...getNumberField(pulsesPerBeat, PULSES_PER_BEAT_RANGE),
+      ...getPulsesPerBeatField(pulsesPerBeat),
       title: 'Pulses per beat',
-      icon: Metronome,
-      label: 'Pulses per beat',
-      suggestions: SUGGESTIONS,
       onSubmit: onChange,
     });
   }

@@ -7,17 +7,15 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 
 import { VOICE_LEVEL_RANGE_DB } from '@/constants/limits';
 import { formatDecibels, formatPan } from '@/domain/common/format';
-import { parsePan } from '@/domain/common/parse';
 import { formatNote, parseMidiNote } from '@/domain/music/notes';
 import { formatRatio, parseRatio } from '@/domain/music/ratios';
 import { removeVoice, updateVoice } from '@/domain/patch/edits';
 import type { Voice } from '@/domain/patch/types';
 import { useDialogs } from '@/modals/dialogStore';
-import { getNumberField } from '@/modals/promptPresets';
+import { getNumberField, getPanField } from '@/modals/promptPresets';
 import { usePatchEditorStore } from '@/store/patchEditor/patchEditorStore';
 
 const RATIO_SUGGESTIONS = ['1/1', '6/5', '5/4', '4/3', '3/2', '5/3', '7/4', '2/1', '3/1', '1/2'];
-const PAN_SUGGESTIONS = ['L 100', 'L 50', 'C', 'R 50', 'R 100'];
 const MIDI_NOTE_SUGGESTIONS = ['Auto', 'C2', 'D2', 'F#2', 'C3', 'C4'];
 
 /** The edits, prompts and menu of one voice strip. `title` is "Voice 2". */
@@ -56,14 +54,8 @@ export function useVoiceActions(voiceId: string, title: string) {
 
   function promptForPan(voice: Voice) {
     dialogs.prompt({
+      ...getPanField(voice.pan),
       title: `${title} pan`,
-      icon: MoveHorizontal,
-      label: 'Pan',
-      hint: 'L 100 is fully left, C the centre, R 100 fully right',
-      initialText: formatPan(voice.pan),
-      suggestions: PAN_SUGGESTIONS,
-      keyboardType: 'default',
-      parse: parsePan,
       onSubmit: (pan) => changeVoice({ pan }),
     });
   }

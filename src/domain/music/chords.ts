@@ -38,8 +38,8 @@ export function getChordLevelDb(voiceCount: number): number {
 }
 
 function raiseOctave({ numerator, denominator }: Ratio): Ratio | null {
-  if (numerator * 2 <= RATIO_TERM_RANGE.max) return { numerator: numerator * 2, denominator };
-  return denominator % 2 === 0 ? { numerator, denominator: denominator / 2 } : null;
+  const fits = numerator * 2 <= RATIO_TERM_RANGE.max;
+  return fits ? { numerator: numerator * 2, denominator } : null;
 }
 
 function lowerOctave({ numerator, denominator }: Ratio): Ratio | null {
@@ -52,7 +52,7 @@ function lowerOctave({ numerator, denominator }: Ratio): Ratio | null {
  * Moves every second voice an octave up (to open) or down (to close). Refuses when a ratio would
  * leave 1–64, because skipping that voice would make the change irreversible.
  */
-export function revoice<T extends Ratio>(voices: readonly T[], voicing: Voicing): Result<T[]> {
+export function applyVoicing<T extends Ratio>(voices: readonly T[], voicing: Voicing): Result<T[]> {
   const shiftOctave = voicing === 'open' ? raiseOctave : lowerOctave;
   const revoiced: T[] = [];
   for (const [index, voice] of voices.entries()) {

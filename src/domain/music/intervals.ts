@@ -32,7 +32,7 @@ const INTERVAL_NAMES: Record<string, string> = {
   '4/1': 'Two octaves',
 };
 
-export function getIntervalCents(ratio: Ratio): number {
+function getIntervalCents(ratio: Ratio): number {
   return 1200 * Math.log2(getRatioValue(ratio));
 }
 

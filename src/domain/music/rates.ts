@@ -7,7 +7,7 @@ import {
 
 import { formatNumber, formatSignedNumber } from '../common/format';
 import { isInRange } from '../common/math';
-import { parseQuantity } from '../common/parse';
+import { parseQuantity, refuseAmbiguousComma } from '../common/parse';
 import { fail, type Result, succeed } from '../common/result';
 import { formatNote, getNearestNote, getNoteFrequencyHz, parseNoteName } from './notes';
 
@@ -66,6 +66,8 @@ function readRateHz(text: string): number | null {
 
 /** Reads "220", "220 Hz", "2,5", "a3", "Bb3" or "120 bpm" as a base rate in Hz. */
 export function parseRate(text: string): Result<number> {
+  const quantity = parseQuantity(text);
+  if (quantity?.groupedValue !== undefined) return refuseAmbiguousComma(quantity);
   const rateHz = readRateHz(text);
   if (rateHz !== null && isInRange(rateHz, RATE_RANGE_HZ)) return succeed(rateHz);
   return fail(

@@ -1,5 +1,6 @@
 import { MAX_VOICE_COUNT, RATE_RANGE_HZ, RATIO_TERM_RANGE } from '@/constants/limits';
 
+import { hasChanges } from '../common/hasChanges';
 import { clamp } from '../common/math';
 import { type Result, succeed } from '../common/result';
 import {
@@ -7,10 +8,10 @@ import {
   getAutomaticName,
   getChordLevelDb,
   getChordRatios,
-  revoice,
+  applyVoicing,
 } from '../music/chords';
 import { getRatioValue } from '../music/ratios';
-import { createVoice } from './patches';
+import { createVoice, hasSameSound } from './patches';
 import type { Patch, Ratio, Voice, Voicing } from './types';
 
 /** By voice index: the root in the centre, the others alternating outwards. */
@@ -54,7 +55,9 @@ export function addVoice(patch: Patch): Patch {
 export function removeVoice(patch: Patch, voiceId: string): Patch {
   const voices = patch.voices.filter((voice) => voice.id !== voiceId);
   if (voices.length === 0 || voices.length === patch.voices.length) return patch;
-  return replaceVoices(patch, voices);
+  // Once the indices shift, "every second voice" names other voices, and closing would lower those.
+  const keepsIndices = patch.voices.at(-1)?.id === voiceId;
+  return replaceVoices(patch, voices, keepsIndices ? patch.voicing : 'close');
 }
 
 export function updateVoice(
@@ -62,9 +65,9 @@ export function updateVoice(
   voiceId: string,
   changes: Partial<Omit<Voice, 'id'>>,
 ): Patch {
-  const voices = patch.voices.map((voice) =>
-    voice.id === voiceId ? { ...voice, ...changes } : voice,
-  );
+  const target = patch.voices.find((voice) => voice.id === voiceId);
+  if (!target || !hasChanges<Voice>(target, changes)) return patch;
+  const voices = patch.voices.map((voice) => (voice === target ? { ...voice, ...changes } : voice));
   return replaceVoices(patch, voices);
 }
 
@@ -81,11 +84,12 @@ export function applyChord(patch: Patch, chord: Chord): Patch {
       pan: pans[index] ?? 0,
     };
   });
-  return replaceVoices(patch, voices);
+  const chordPatch = replaceVoices(patch, voices);
+  return hasSameSound(chordPatch, patch) ? patch : chordPatch;
 }
 
 export function setVoicing(patch: Patch, voicing: Voicing): Result<Patch> {
   if (voicing === patch.voicing) return succeed(patch);
-  const voices = revoice(patch.voices, voicing);
+  const voices = applyVoicing(patch.voices, voicing);
   return voices.ok ? succeed(replaceVoices(patch, voices.value, voicing)) : voices;
 }

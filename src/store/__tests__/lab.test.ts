@@ -77,3 +77,45 @@ test('an edit reaches the engine in the same call, before any database write', a
   expect(stores.engineModule.getCalls('update')).toHaveLength(1);
   expect(stores.databaseService.statements).toHaveLength(statementCount);
 });
+
+describe('with a rate curve', () => {
+  const curvePreset = FACTORY_PRESETS.find((preset) => preset.rateCurve);
+  const getEditor = () => stores.lab.editor.getState();
+
+  beforeEach(() => stores.lab.loadPatch(curvePreset));
+
+  test('Replay during a glide ends the glide and keeps the curve', async () => {
+    await getEditor().toggleGlide();
+    getEditor().replayCurve();
+    expect(getPatch().rateCurve).toEqual(curvePreset.rateCurve);
+    expect(stores.playback.getState().playingSource.content.patch).toBe(getPatch());
+  });
+
+  test('the stored curve survives a force-quit in the middle of a new take', async () => {
+    await getEditor().startRecording();
+    getEditor().setRate(7);
+    await stores.autosave.getState().flush();
+    await stores.autosave.getState().close();
+    await restart();
+    expect(getPatch().rateCurve).toEqual(curvePreset.rateCurve);
+  });
+
+  test('one undo returns from a new take to the earlier curve', async () => {
+    await getEditor().startRecording();
+    getEditor().setRate(7);
+    getEditor().stopRecording();
+    stores.lab.history.getState().undo();
+    expect(getPatch().rateCurve).toEqual(curvePreset.rateCurve);
+  });
+});
+
+test('saving during a glide stores the glide', async () => {
+  await stores.lab.editor.getState().toggleGlide();
+  expect(stores.lab.saveCopy('savedClip', 'Rise').rateCurve.at(-1).rateHz).toBe(128);
+});
+
+test('a retry after an output failure in mid-glide plays the rate that was reached', async () => {
+  await stores.lab.editor.getState().toggleGlide();
+  stores.engineModule.interrupt('failed');
+  expect(stores.playback.getState().failedSource.content.patch).toBe(getPatch());
+});

@@ -59,7 +59,7 @@ export function getSoundingPatch({ patch, glide }: PatchEditorState): Patch {
 interface Recording {
   recorder: RateRecorder;
   startMs: number;
-  /** Returns if nothing is recorded. */
+  /** Restored if nothing is recorded. */
   previousCurve: RateCurvePoint[] | undefined;
 }
 
@@ -134,10 +134,12 @@ export function createPatchEditorStore(
       async startRecording() {
         if (!(await transport.ensurePlaying()) || recording) return;
         const previousCurve = get().patch.rateCurve;
+        // A take is one undo step, from the earlier curve to the new one.
+        patchDocument.beginGesture();
+        set({ isRecording: true });
         if (!get().glide) holdCurrentRate();
         const recorder = new RateRecorder(getCurrentRateHz());
         recording = { recorder, startMs: Date.now(), previousCurve };
-        set({ isRecording: true });
       },
 
       stopRecording() {
@@ -146,12 +148,16 @@ export function createPatchEditorStore(
         const recordedCurve = recording.recorder.createCurve();
         const rateCurve = recordedCurve ?? recording.previousCurve;
         recording = null;
-        set({ isRecording: false });
         if (rateCurve) patchDocument.edit((patch) => ({ ...patch, rateCurve }));
+        patchDocument.endGesture();
+        set({ isRecording: false });
         return recordedCurve !== null;
       },
 
-      replayCurve: transport.restart,
+      replayCurve() {
+        clearGlide();
+        transport.restart();
+      },
 
       reportPlayback(playback) {
         const { glide, patch } = get();
@@ -166,6 +172,7 @@ export function createPatchEditorStore(
       },
 
       dispose() {
+        get().stopRecording();
         clearTimeout(glideTimer);
         unsubscribe();
       },

@@ -29,6 +29,8 @@ export interface PlaybackState {
   stop(): void;
   /** Stops and keeps the position, as a phone call does. */
   interrupt(): void;
+  /** Interrupts, and offers the source for a retry. */
+  reportFailure(): void;
   toggle(source: PlaybackSource): void;
   /** Applies an edit to the playing or cued source with the same id. */
   update(source: PlaybackSource): void;
@@ -53,6 +55,7 @@ function getStartSeconds({ content }: PlaybackSource, resumeSeconds: number): nu
 export function createPlaybackStore(engine: AudioEngine): PlaybackStore {
   const clockPublisher = createClockPublisher();
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
+  let usesOutput = false;
   /** The last known position of the playing source. */
   let positionSeconds = 0;
 
@@ -71,6 +74,12 @@ export function createPlaybackStore(engine: AudioEngine): PlaybackStore {
       clockPublisher.publish(null);
     }
 
+    function releaseOutput() {
+      usesOutput = false;
+      clearTimeout(pollTimer);
+      void engine.closeOutput();
+    }
+
     function schedulePoll(delayMs: number) {
       clearTimeout(pollTimer);
       pollTimer = setTimeout(pollClock, delayMs);
@@ -81,7 +90,7 @@ export function createPlaybackStore(engine: AudioEngine): PlaybackStore {
       const clock = engine.readClock();
       const { playingSource } = get();
       if (clock?.isSilent && !playingSource) {
-        void engine.closeOutput();
+        releaseOutput();
         return;
       }
       if (clock && playingSource) {
@@ -92,11 +101,10 @@ export function createPlaybackStore(engine: AudioEngine): PlaybackStore {
       schedulePoll(clock ? CLOCK_POLL_INTERVAL_MS : FIRST_POLL_DELAY_MS);
     }
 
-    function reportFailure(error: unknown) {
-      const { playingSource } = get();
+    function handleError(error: unknown) {
+      if (error instanceof AudioBusyError) return get().reportFailure();
       get().interrupt();
-      if (!(error instanceof AudioBusyError)) throw error;
-      set({ failedSource: playingSource });
+      throw error;
     }
 
     return {
@@ -113,11 +121,12 @@ export function createPlaybackStore(engine: AudioEngine): PlaybackStore {
         const resumeSeconds = get().resumePositions[source.id] ?? 0;
         positionSeconds = requestedSeconds ?? getStartSeconds(source, resumeSeconds);
         set({ playingSource: source, failedSource: null });
+        usesOutput = true;
         try {
           await engine.start(source.content, positionSeconds);
-          schedulePoll(FIRST_POLL_DELAY_MS);
+          if (usesOutput) schedulePoll(FIRST_POLL_DELAY_MS);
         } catch (error) {
-          reportFailure(error);
+          handleError(error);
         }
         return get().playingSource?.id === source.id;
       },
@@ -126,8 +135,13 @@ export function createPlaybackStore(engine: AudioEngine): PlaybackStore {
 
       interrupt() {
         endPlayback(true);
-        clearTimeout(pollTimer);
-        void engine.closeOutput();
+        releaseOutput();
+      },
+
+      reportFailure() {
+        // Set first, so that it receives the edit with which a glide or recording ends.
+        set({ failedSource: get().playingSource });
+        get().interrupt();
       },
 
       toggle(source) {
@@ -162,7 +176,7 @@ export function createPlaybackStore(engine: AudioEngine): PlaybackStore {
 
       dismissFailure: () => set({ failedSource: null }),
 
-      setBufferFrames: (bufferFrames) => engine.setBufferFrames(bufferFrames).catch(reportFailure),
+      setBufferFrames: (bufferFrames) => engine.setBufferFrames(bufferFrames).catch(handleError),
     };
   });
 }

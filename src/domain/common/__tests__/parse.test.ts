@@ -14,6 +14,10 @@ describe('parseNumberInRange', () => {
     });
   });
 
+  test('reads a comma as a decimal one when thousands would be out of range', () => {
+    expect(parseNumberInRange('1,125', { min: 0.1, max: 8 }).value).toBe(1.125);
+  });
+
   test('refuses a comma that could be a thousands separator', () => {
     expect(parseNumberInRange('1,000', { min: 0, max: 2000 }).ok).toBe(false);
   });
@@ -25,12 +29,14 @@ describe('parsePan', () => {
     ['L 40', -0.4],
     ['r100', 1],
     ['-0,5', -0.5],
+    ['-40', -0.4],
+    ['1%', 0.01],
   ])('reads %j as %d', (text, pan) => {
     expect(parsePan(text)).toEqual({ ok: true, value: pan });
   });
 
-  test('refuses a position beyond the side', () => {
-    expect(parsePan('L 101').ok).toBe(false);
+  test.each(['L 101', '0.5 dB', 'left'])('refuses %j', (text) => {
+    expect(parsePan(text).ok).toBe(false);
   });
 });
 

@@ -27,6 +27,10 @@ test.each([
 });
 
 describe('parseRate', () => {
+  test('names a comma that could group thousands', () => {
+    expect(parseRate('1,000').message).toContain('could mean 1 or 1000');
+  });
+
   test.each([
     ['220', 220],
     ['220 Hz', 220],
@@ -43,7 +47,7 @@ describe('parseRate', () => {
     expect(parseRate(text).value).toBeCloseTo(rateHz, 1);
   });
 
-  test.each(['', 'fast', '0', '-4', '2001', 'C9', '4 dB', 'NaN', 'Infinity', '1,000'])(
+  test.each(['', 'fast', '0', '-4', '2001', 'C9', '4 dB', 'NaN', 'Infinity'])(
     'names the range for %j',
     (text) => {
       expect(parseRate(text).message).toContain('from 0.25 to 2000 Hz');

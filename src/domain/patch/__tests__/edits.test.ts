@@ -37,7 +37,7 @@ describe('voicing', () => {
     expect(getRatios(applyChord(openPatch, CHORDS[3]))).toBe('4/4 10/4 6/4');
   });
 
-  test('closing an opened patch restores every pitch', () => {
+  test('closing an opened patch restores every ratio as typed', () => {
     const term = fc.integer({ min: 1, max: 64 });
     const ratios = fc.array(fc.record({ numerator: term, denominator: term }), {
       minLength: 1,
@@ -50,9 +50,15 @@ describe('voicing', () => {
       );
       fc.pre(opened.ok);
       const closed = setVoicing(opened.value, 'close').value;
-      expect(closed.voices.map(getRatioValue)).toEqual(voiceRatios.map(getRatioValue));
+      expect(closed.voices.map(formatRatio)).toEqual(voiceRatios.map(formatRatio));
     });
     fc.assert(property, { seed: 1 });
+  });
+
+  test('removing the root of an open chord leaves no voice to be lowered by mistake', () => {
+    const openPatch = setVoicing(createChordPatch('Major'), 'open').value;
+    const patch = removeVoice(openPatch, openPatch.voices[0].id);
+    expect(getRatios(setVoicing(patch, 'close').value)).toBe('10/4 6/4');
   });
 
   test('names the voice that cannot rise within 1–64', () => {
@@ -90,4 +96,14 @@ describe('the name', () => {
 test('setting the rate removes the rate curve', () => {
   const patch = { ...createDefaultPatch(), rateCurve: [{ timeSeconds: 0, rateHz: 9 }] };
   expect(setBaseRate(patch, 2)).not.toHaveProperty('rateCurve');
+});
+
+test('choosing the same chord again changes nothing', () => {
+  const patch = createChordPatch('Octave');
+  expect(applyChord(patch, CHORDS[0])).toBe(patch);
+});
+
+test('setting a voice to its own value changes nothing', () => {
+  const patch = createDefaultPatch();
+  expect(updateVoice(patch, patch.voices[0].id, { pan: 0 })).toBe(patch);
 });
