@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import * as intervals from '@/domain/music/intervals';
@@ -7,6 +8,11 @@ import { createSqlDatabaseService } from '../../test/fakes/sqlDatabase';
 import { layOutContainers } from '../../test/support/layOutContainers';
 import { createTestServices, renderApp } from '../../test/support/renderApp';
 import { App } from '../App';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 
 const getWorkingNames = (database) =>
   database.query("SELECT name FROM patches WHERE kind = 'working'").map((row) => row.name);
@@ -42,6 +48,15 @@ test('going to the background saves at once', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Minor' }));
   await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')));
   expect(getWorkingNames(database)).toEqual(['Minor']);
+});
+
+test('the screen stays awake while something plays', async () => {
+  await renderApp();
+  await pressButton('Play');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await pressButton('Stop');
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 describe('a rendering error', () => {

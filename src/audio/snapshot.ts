@@ -2,6 +2,7 @@
 
 import { MAX_DURATION_SECONDS } from '@/constants/limits';
 import { type Patch, REVERB_TYPES } from '@/domain/patch/types';
+import { getTempoRateHz } from '@/domain/project/clipPhase';
 import { getClipEndBeat, getClipEnvelope, isTrackAudible } from '@/domain/project/mixing';
 import { convertBeatsToSeconds } from '@/domain/project/time';
 import type { BeatRange, Clip, Project } from '@/domain/project/types';
@@ -86,7 +87,7 @@ function createClipListWords(
         toSeconds(envelope.fadeOutEndBeat),
         clip.offsetSeconds,
         clip.gainDb,
-        ((clip.pulsesPerBeat ?? 0) * tempoBpm) / 60,
+        getTempoRateHz(clip, tempoBpm) ?? 0,
       ],
       getPatchWords(clip.patch),
       midiChannels?.get(clip.id) ?? clip.patch.voices.map(() => NO_VALUE),

@@ -1,8 +1,8 @@
-import { use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY } from '@/constants/tokens';
-import { COMPACT_MAX_FONT_SCALE, FontScalingContext, MAX_FONT_SCALE } from '@/theme/fontScale';
+import { useIsInExtension } from '@/theme/extension';
+import { COMPACT_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/theme/fontScale';
 import { useColors } from '@/theme/theme';
 
 export type TextColor =
@@ -30,7 +30,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      allowFontScaling={use(FontScalingContext)}
+      allowFontScaling={!useIsInExtension()}
       maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],

@@ -1,10 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ComponentRef, use, useEffect, useRef } from 'react';
 import type { TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-gesture-handler';
 
 import { FONT_FAMILY, RADIUS, SPACING } from '@/constants/tokens';
 import { SheetSettledContext } from '@/modals/Sheet';
-import { FontScalingContext, MAX_FONT_SCALE } from '@/theme/fontScale';
+import { useIsInExtension } from '@/theme/extension';
+import { MAX_FONT_SCALE } from '@/theme/fontScale';
 import { ColorSchemeContext, createThemedStyles, useColors } from '@/theme/theme';
 
 interface AppTextInputProps extends Omit<TextInputProps, 'style'> {
@@ -15,6 +17,7 @@ interface AppTextInputProps extends Omit<TextInputProps, 'style'> {
 export function AppTextInput({ isInvalid, ...inputProps }: AppTextInputProps) {
   const colors = useColors();
   const styles = useStyles();
+  const isInExtension = useIsInExtension();
   const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
   const isSheetSettled = use(SheetSettledContext);
 
@@ -23,10 +26,12 @@ export function AppTextInput({ isInvalid, ...inputProps }: AppTextInputProps) {
     if (isSheetSettled) inputRef.current?.focus();
   }, [isSheetSettled]);
 
+  // The sheet computes its keyboard offset from the screen's size, which is wrong in a host's window.
+  const Input = isInExtension ? (TextInput as typeof BottomSheetTextInput) : BottomSheetTextInput;
   return (
-    <BottomSheetTextInput
+    <Input
       ref={inputRef}
-      allowFontScaling={use(FontScalingContext)}
+      allowFontScaling={!isInExtension}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={use(ColorSchemeContext)}
       placeholderTextColor={colors.textSecondary}

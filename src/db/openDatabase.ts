@@ -22,7 +22,7 @@ async function runTransaction(sql: SqlConnection, task: () => Promise<void>): Pr
   }
 }
 
-async function migrate(sql: SqlConnection, migrations: readonly string[]): Promise<void> {
+async function applyMigrations(sql: SqlConnection, migrations: readonly string[]): Promise<void> {
   const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) {
@@ -62,7 +62,7 @@ export async function openDatabase(sql: SqlConnection, migrations = MIGRATIONS):
   try {
     await checkIntegrity(sql);
     await sql.execAsync('PRAGMA foreign_keys = ON');
-    await migrate(sql, migrations);
+    await applyMigrations(sql, migrations);
     return serializeAccess(sql);
   } catch (error) {
     await sql.closeAsync();

@@ -16,8 +16,9 @@ export interface PatchMotion {
   baseRateHz: number;
 }
 
-export const [AnimationClockContext, useAnimationClock] =
+const [AnimationClockContext, useAnimationClock] =
   createRequiredContext<AnimationClock>('AnimationClock');
+export { AnimationClockContext };
 
 /**
  * Follows a playing patch on the UI thread; null while `sourceId` is null or does not play.

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppTextInput } from '@/components/AppTextInput';
@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Chip } from '@/components/controls/Chip';
 import { playResultHaptic } from '@/components/haptics';
 import { SPACING } from '@/constants/tokens';
+import { useIsInExtension } from '@/theme/extension';
 
 import type { DialogSheetProps } from './DialogSheets';
 import type { PromptOptions } from './dialogStore';
@@ -16,23 +17,33 @@ import { Sheet } from './Sheet';
 type PromptSheetProps = DialogSheetProps<PromptOptions<unknown>>;
 
 export function PromptSheet({ options, isOpen, close }: PromptSheetProps) {
-  // A stray tap outside must not discard what was typed.
-  const [isEdited, setIsEdited] = useState(false);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  // The sheet measures the screen once, so after a rotation only a new one clears the keyboard.
+  const { width } = useWindowDimensions();
+  // In a host's window the sheet does not avoid the keyboard, so its field goes to the top.
+  const layout = useIsInExtension() ? 'tall' : 'fit';
   return (
     <Sheet
+      key={width}
+      layout={layout}
       isOpen={isOpen}
       title={options.title}
       icon={options.icon}
-      isLocked={isEdited}
+      // A stray tap outside must not discard what was typed.
+      isLocked={typedText !== null}
       onClose={() => close()}
     >
-      <PromptForm options={options} close={close} onEdit={() => setIsEdited(true)} />
+      <PromptForm
+        options={{ ...options, initialText: typedText ?? options.initialText }}
+        close={close}
+        onEdit={setTypedText}
+      />
     </Sheet>
   );
 }
 
 interface PromptFormProps extends Omit<PromptSheetProps, 'isOpen'> {
-  onEdit(): void;
+  onEdit(text: string): void;
 }
 
 function PromptForm({ options, close, onEdit }: PromptFormProps) {
@@ -44,7 +55,7 @@ function PromptForm({ options, close, onEdit }: PromptFormProps) {
   function changeText(nextText: string) {
     setText(nextText);
     setErrorMessage(null);
-    onEdit();
+    onEdit(nextText);
   }
 
   function submitText(submittedText: string) {

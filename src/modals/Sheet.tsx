@@ -18,6 +18,7 @@ import { addAlpha, createThemedStyles } from '@/theme/theme';
 
 import { useSheetStack } from './useSheetStack';
 
+export const SHEET_PADDING = SPACING.screen + SPACING.xs;
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['92%'];
 const SHEET_ANIMATION_MS = 220;
@@ -34,8 +35,8 @@ interface SheetProps {
   accessory?: ReactNode;
   /** While true, a swipe or a tap outside does not close it; the close button still asks to. */
   isLocked?: boolean;
-  /** Takes the full height, so that it does not resize as a list changes. */
-  isTall?: boolean;
+  /** `fit` is as high as its content. `tall` takes the full height, and so does `list`, for a `SheetList`. */
+  layout?: 'fit' | 'tall' | 'list';
   /** The user asks to close it. Set `isOpen` to false. */
   onClose(): void;
   /** Rendered at the app's root: contexts of the screen do not reach it. Scrolls when too high. */
@@ -69,7 +70,7 @@ export function Sheet(props: SheetProps) {
 }
 
 function SheetPanel(props: SheetProps) {
-  const { isOpen, title, icon, accessory, isLocked, isTall, onClose, children } = props;
+  const { isOpen, title, isLocked, layout = 'fit', onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
@@ -83,6 +84,7 @@ function SheetPanel(props: SheetProps) {
     sheetRef.current?.forceClose();
   }, [isOpen]);
 
+  const header = <SheetHeader {...props} />;
   const renderBackdrop = (backdropProps: BottomSheetBackdropProps) => (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -112,8 +114,8 @@ function SheetPanel(props: SheetProps) {
           accessibilityLabel={null}
           animationConfigs={ANIMATION_CONFIG}
           topInset={insets.top + SPACING.screen}
-          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-          enableDynamicSizing={!isTall}
+          snapPoints={layout === 'fit' ? undefined : TALL_SNAP_POINTS}
+          enableDynamicSizing={layout === 'fit'}
           enablePanDownToClose={!isLocked}
           enableOverDrag={false}
           keyboardBlurBehavior="restore"
@@ -124,30 +126,47 @@ function SheetPanel(props: SheetProps) {
           onChange={() => setIsSettled(true)}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="always">
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.section }]}>
-              <SectionTitle
-                title={title}
-                icon={icon}
-                accessory={
-                  <>
-                    {accessory}
-                    <IconButton
-                      icon={X}
-                      color="textSecondary"
-                      label="Close"
-                      onPress={onClose}
-                      style={styles.closeButton}
-                    />
-                  </>
-                }
-              />
-              <SheetSettledContext value={isSettled}>{children}</SheetSettledContext>
+          {layout === 'list' ? (
+            <View style={styles.listContent}>
+              <View style={styles.content}>{header}</View>
+              {children}
             </View>
-          </BottomSheetScrollView>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="always">
+              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.section }]}>
+                {header}
+                <SheetSettledContext value={isSettled}>{children}</SheetSettledContext>
+              </View>
+            </BottomSheetScrollView>
+          )}
         </BottomSheet>
       )}
     </View>
+  );
+}
+
+function SheetHeader({ title, icon, accessory, onClose }: SheetProps) {
+  const styles = useStyles();
+  const closeButton = (
+    <IconButton
+      icon={X}
+      color="textSecondary"
+      label="Close"
+      onPress={onClose}
+      style={styles.closeButton}
+    />
+  );
+  return (
+    <SectionTitle
+      title={title}
+      icon={icon}
+      accessory={
+        <>
+          {accessory}
+          {closeButton}
+        </>
+      }
+    />
   );
 }
 
@@ -170,6 +189,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: addAlpha(colors.textSecondary, 0.5),
   },
-  content: { gap: SPACING.screen, paddingHorizontal: SPACING.screen + SPACING.xs },
+  content: { gap: SPACING.screen, paddingHorizontal: SHEET_PADDING },
+  listContent: { flex: 1, gap: SPACING.gap },
   closeButton: { marginRight: -SPACING.gap },
 }));

@@ -12,7 +12,7 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { HomeLayout } from './HomeLayout';
 import type { HomeTabName, HomeTabParamList } from './types';
@@ -59,6 +59,8 @@ function HomeNavigator(props: HomeNavigatorProps) {
             visitedNames.includes(route.name) && (
               <View
                 key={route.key}
+                collapsable={false}
+                aria-hidden={route.name !== activeTabName}
                 style={route.name === activeTabName ? styles.active : styles.hidden}
               >
                 {descriptors[route.key]?.render()}
@@ -85,5 +87,9 @@ export function createHomeNavigator(): TypedNavigator<{
 
 const styles = StyleSheet.create({
   active: { flex: 1 },
-  hidden: { display: 'none' },
+  // iOS deletes the native views under `display: none`, and their gesture handlers with them.
+  hidden:
+    Platform.OS === 'ios'
+      ? { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });

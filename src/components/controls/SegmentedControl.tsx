@@ -74,7 +74,6 @@ export function SegmentedControl<Value extends string | number>({
             variant={index === selectedIndex ? 'label' : 'detail'}
             color={index === selectedIndex ? 'onAccent' : 'textSecondary'}
             numberOfLines={2}
-            adjustsFontSizeToFit
             isCompact
             isCentered
           >

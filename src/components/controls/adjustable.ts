@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -30,7 +30,8 @@ export function getAdjustableViewProps(
   const percent = Math.round((100 * (value - range.min)) / (range.max - range.min));
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives the adjustable trait for this role only, not for `role: 'slider'`.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': 100,
@@ -58,6 +59,12 @@ export function useDraggedValue(props: AdjustableProps, detents: readonly number
   useEffect(() => {
     if (!isDragging.get()) displayedValue.set(value);
   }, [value, finishedDragCount, displayedValue, isDragging]);
+
+  // A rotation or an undo can unmount a control in mid-drag, and its undo step must still end.
+  const endUnfinishedDrag = useEffectEvent(() => {
+    if (isDragging.get()) onGestureEnd?.();
+  });
+  useEffect(() => () => endUnfinishedDrag(), []);
 
   const reportChange = (nextValue: number) => {
     onChange(nextValue);

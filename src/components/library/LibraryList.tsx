@@ -1,7 +1,10 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/constants/tokens';
 import { FACTORY_PRESETS } from '@/domain/patch/factoryPresets';
 import type { LibraryKind, Patch } from '@/domain/patch/types';
+import { SheetList } from '@/modals/SheetList';
 import { useLibrary } from '@/store/libraryStore';
 
 import { SegmentedControl, type SegmentOption } from '../controls/SegmentedControl';
@@ -31,6 +34,8 @@ const EMPTY_MESSAGES: Record<LibraryKind, { title: string; message: string }> = 
 };
 
 interface LibraryListProps {
+  /** Scrolls with the list, above its section control. */
+  header?: ReactNode;
   section: LibrarySection;
   onChangeSection(section: LibrarySection): void;
   /** What a tap on a row does, such as "Load". */
@@ -38,32 +43,41 @@ interface LibraryListProps {
   onSelect(patch: Patch): void;
 }
 
-/** The factory presets and the user's patches, one section at a time. */
-export function LibraryList({ section, onChangeSection, actionName, onSelect }: LibraryListProps) {
+/** The factory presets and the user's patches, one section at a time, as a sheet's list. */
+export function LibraryList(props: LibraryListProps) {
+  const { header, section, onChangeSection, actionName, onSelect } = props;
   const kind = section === 'factory' ? undefined : section;
   const patches = useLibrary((state) => (kind ? state.patches[kind] : FACTORY_PRESETS));
   return (
-    <>
-      <SegmentedControl
-        label="Preset group"
-        options={SECTION_OPTIONS}
-        value={section}
-        onChange={onChangeSection}
-      />
-      {kind && patches.length === 0 && (
-        <EmptyState illustration={<BrandMark size={112} />} {...EMPTY_MESSAGES[kind]} />
-      )}
-      <View>
-        {patches.map((patch) => (
-          <LibraryRow
-            key={patch.id}
-            patch={patch}
-            kind={kind}
-            actionName={actionName}
-            onPress={() => onSelect(patch)}
+    <SheetList
+      data={patches}
+      keyExtractor={(patch) => patch.id}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <SegmentedControl
+            label="Preset group"
+            options={SECTION_OPTIONS}
+            value={section}
+            onChange={onChangeSection}
           />
-        ))}
-      </View>
-    </>
+        </View>
+      }
+      ListEmptyComponent={
+        kind && <EmptyState illustration={<BrandMark size={112} />} {...EMPTY_MESSAGES[kind]} />
+      }
+      renderItem={({ item }) => (
+        <LibraryRow
+          patch={item}
+          kind={kind}
+          actionName={actionName}
+          onPress={() => onSelect(item)}
+        />
+      )}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.screen, paddingBottom: SPACING.gap },
+});

@@ -20,7 +20,7 @@ export function useTransportButton() {
   return { isPlaying, onPress: togglePlayback };
 }
 
-function formatPosition(positionSeconds: number, tempoBpm: number): string {
+function formatTransportPosition(positionSeconds: number, tempoBpm: number): string {
   const beat = convertSecondsToBeats(positionSeconds, tempoBpm);
   return `${formatBarAndBeat(beat)} • ${formatDuration(positionSeconds)}`;
 }
@@ -36,7 +36,9 @@ export function useTransportSubtitle(): string {
         const content = store.getState().playingSource?.content;
         const isProject = clock && content?.kind === 'arrangement';
         setPlayingPosition(
-          isProject ? formatPosition(clock.positionSeconds, content.project.tempoBpm) : null,
+          isProject
+            ? formatTransportPosition(clock.positionSeconds, content.project.tempoBpm)
+            : null,
         );
       }),
     [store],
@@ -45,7 +47,10 @@ export function useTransportSubtitle(): string {
   const restingSubtitle = usePlayback((state) => {
     const source = selectTransportSource(state);
     if (source?.content.kind !== 'arrangement') return source?.subtitle ?? '';
-    return formatPosition(state.resumePositions[source.id] ?? 0, source.content.project.tempoBpm);
+    return formatTransportPosition(
+      state.resumePositions[source.id] ?? 0,
+      source.content.project.tempoBpm,
+    );
   });
 
   return playingPosition ?? restingSubtitle;

@@ -5,10 +5,7 @@ import path from 'node:path';
 
 import { parseProjectFile } from '../projectFile';
 
-export const EXAMPLE_PATH = path.join(
-  __dirname,
-  '../../../docs/examples/rising-fifth.overpulse.json',
-);
+const EXAMPLE_PATH = path.join(__dirname, '../../../docs/examples/rising-fifth.overpulse.json');
 export const EXAMPLE_TEXT = readFileSync(EXAMPLE_PATH, 'utf8');
 
 export function createVoice(ratio = '1/1', fields = {}) {

@@ -1,3 +1,5 @@
+import { MIDI_CHANNEL_COUNT } from '@/constants/limits';
+
 import { createChunkHeader, END_OF_TRACK, type MetaEvent } from './standardMidiFile';
 
 const BLOCK_BYTES = 64 * 1024;
@@ -6,7 +8,6 @@ const MAX_MESSAGE_BYTES = 7;
 const META_STATUS = 0xff;
 const NOTE_OFF = 0x80;
 const NOTE_ON = 0x90;
-const CHANNEL_COUNT = 16;
 
 type Message = [status: number, data1: number, data2: number];
 
@@ -18,7 +19,7 @@ export class TrackEncoder {
   private tick = 0;
 
   /** A channel plays one note at a time. */
-  private readonly noteOnTicks = new Int32Array(CHANNEL_COUNT).fill(-1);
+  private readonly noteOnTicks = new Int32Array(MIDI_CHANNEL_COUNT).fill(-1);
   /**
    * Messages that wait for the next tick: a note-off that would give its note no length, and
    * whatever follows it on its channel. `deferredChannels` has one bit for each such channel.

@@ -1,4 +1,5 @@
 import type { MidiChannelMap } from '@/audio/snapshot';
+import { MIDI_CHANNEL_COUNT } from '@/constants/limits';
 import { BEAT_EPSILON, getClipEndBeat, isTrackAudible } from '@/domain/project/mixing';
 import type { BeatRange, Clip, Project } from '@/domain/project/types';
 
@@ -7,7 +8,6 @@ import { TICKS_PER_BEAT } from './standardMidiFile';
 
 /** Channel 10, which General MIDI gives to drums, counted from 0. */
 const DRUM_CHANNEL = 9;
-const CHANNEL_COUNT = 16;
 const NO_CHANNEL = -1;
 /**
  * A file does not order two tracks' messages within a tick, and a note-off can be a tick late. So
@@ -30,41 +30,40 @@ interface TrackClip {
 
 interface Channel {
   number: number;
-  /** The clip that had it last. */
-  user: TrackClip | null;
+  lastClip: TrackClip | null;
 }
 
-function isFree({ user }: Channel, { clip, trackIndex }: TrackClip): boolean {
-  if (!user || user.trackIndex === trackIndex) return true;
-  return clip.startBeat - getClipEndBeat(user.clip) > HANDOVER_BEATS - BEAT_EPSILON;
+function isFree({ lastClip }: Channel, { clip, trackIndex }: TrackClip): boolean {
+  if (!lastClip || lastClip.trackIndex === trackIndex) return true;
+  return clip.startBeat - getClipEndBeat(lastClip.clip) > HANDOVER_BEATS - BEAT_EPSILON;
 }
 
 /** Lower is better. A track keeps its channels, so that each can stay on one instrument. */
-function getRank({ number, user }: Channel, trackIndex: number): number {
+function getRank({ number, lastClip }: Channel, trackIndex: number): number {
   if (number === DRUM_CHANNEL) return 3;
-  if (!user) return 1;
-  return user.trackIndex === trackIndex ? 0 : 2;
+  if (!lastClip) return 1;
+  return lastClip.trackIndex === trackIndex ? 0 : 2;
 }
 
 /** Shares the channels of one port among `clips`. Returns null if they need more than 16. */
 function assignPortChannels(clips: readonly TrackClip[]): [string, number[]][] | null {
-  const channels = Array.from({ length: CHANNEL_COUNT }, (_, number): Channel => ({
+  const channels = Array.from({ length: MIDI_CHANNEL_COUNT }, (_, number): Channel => ({
     number,
-    user: null,
+    lastClip: null,
   }));
   const entries: [string, number[]][] = [];
-  for (const user of [...clips].sort((a, b) => a.clip.startBeat - b.clip.startBeat)) {
+  for (const lastClip of [...clips].sort((a, b) => a.clip.startBeat - b.clip.startBeat)) {
     const freeChannels = channels
-      .filter((channel) => isFree(channel, user))
-      .sort((a, b) => getRank(a, user.trackIndex) - getRank(b, user.trackIndex));
+      .filter((channel) => isFree(channel, lastClip))
+      .sort((a, b) => getRank(a, lastClip.trackIndex) - getRank(b, lastClip.trackIndex));
     const numbers: number[] = [];
-    for (const voice of user.clip.patch.voices) {
+    for (const voice of lastClip.clip.patch.voices) {
       const channel = voice.muted ? null : freeChannels.shift();
       if (channel === undefined) return null;
-      if (channel) channel.user = user;
+      if (channel) channel.lastClip = lastClip;
       numbers.push(channel?.number ?? NO_CHANNEL);
     }
-    entries.push([user.clip.id, numbers]);
+    entries.push([lastClip.clip.id, numbers]);
   }
   return entries;
 }

@@ -32,7 +32,7 @@ export function PresetBrowser({ isOpen, onClose }: PresetBrowserProps) {
       isOpen={isOpen}
       title="Presets"
       icon={Library}
-      isTall
+      layout="list"
       accessory={
         <Button title="New patch" icon={FilePlus} variant="plain" onPress={loadNewPatch} />
       }

@@ -12,7 +12,7 @@ import { createPluginAdapter } from '@/plugin/createPluginAdapter';
 import type { PulsePluginModule } from '@/plugin/pluginModule';
 import { PatchEditorContext } from '@/store/patchEditor/patchEditorStore';
 import { createPluginStore, PluginContext } from '@/store/plugin/pluginStore';
-import { FontScalingContext } from '@/theme/fontScale';
+import { ExtensionContext } from '@/theme/extension';
 import { ColorSchemeContext } from '@/theme/theme';
 
 import { PluginView } from './PluginView';
@@ -28,13 +28,13 @@ export function PluginRoot(props: PluginRootProps) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <FontScalingContext value={false}>
+        <ExtensionContext value>
           <ColorSchemeContext value={scheme}>
             <ErrorBoundary FallbackComponent={PluginRecovery}>
               <PluginInstance key={props.instanceId} {...props} />
             </ErrorBoundary>
           </ColorSchemeContext>
-        </FontScalingContext>
+        </ExtensionContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -16,7 +16,13 @@ import type { LicenseGroup } from './licenseGroup';
 
 export function LicenseSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }) {
   return (
-    <Sheet isOpen={isOpen} title="Open-source licences" icon={Scale} isTall onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title="Open-source licences"
+      icon={Scale}
+      layout="tall"
+      onClose={onClose}
+    >
       <View>
         {licenseGroups.map((group, index) => (
           <LicenseEntry key={index} {...group} />

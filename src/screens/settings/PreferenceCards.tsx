@@ -8,12 +8,10 @@ import { SegmentedControl, type SegmentOption } from '@/components/controls/Segm
 import { Card } from '@/components/layout/Card';
 import { Divider } from '@/components/layout/Divider';
 import { SettingRow } from '@/components/layout/SettingRow';
-import { REVERB_LABELS } from '@/domain/patch/patches';
-import { REVERB_TYPES } from '@/domain/patch/types';
+import { REVERB_OPTIONS } from '@/domain/patch/patches';
 import { type Appearance, useSettings } from '@/store/settingsStore';
 
 const BUFFER_OPTIONS = BUFFER_SIZES.map((value) => ({ value, label: String(value) }));
-const REVERB_OPTIONS = REVERB_TYPES.map((value) => ({ value, label: REVERB_LABELS[value] }));
 const APPEARANCE_OPTIONS: SegmentOption<Appearance>[] = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },

@@ -24,7 +24,7 @@ export function ClipPickerSheet({ session }: { session: ProjectSession }) {
   const isOpen = useSelection(session, (state) => state.isClipPickerOpen);
   const close = () => session.selection.setState({ isClipPickerOpen: false });
   return (
-    <Sheet isOpen={isOpen} title="Add a clip" icon={Plus} isTall onClose={close}>
+    <Sheet isOpen={isOpen} title="Add a clip" icon={Plus} layout="list" onClose={close}>
       <ClipPicker session={session} />
     </Sheet>
   );
@@ -56,7 +56,7 @@ function ClipPicker({ session }: { session: ProjectSession }) {
     if (isInserted) session.selection.setState({ selectedId: clip.id, isClipPickerOpen: false });
   }
 
-  return (
+  const header = (
     <>
       <View>
         <Caption
@@ -77,13 +77,17 @@ function ClipPicker({ session }: { session: ProjectSession }) {
           onPress={() => insertPatch(labPatch)}
         />
       </View>
-      <LibraryList
-        section={section}
-        onChangeSection={setSection}
-        actionName="Insert"
-        onSelect={insertPatch}
-      />
     </>
+  );
+
+  return (
+    <LibraryList
+      header={header}
+      section={section}
+      onChangeSection={setSection}
+      actionName="Insert"
+      onSelect={insertPatch}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import { layOutContainers } from '../../../../test/support/layOutContainers';
 
 function adjustSlider(name, actionName, count = 1) {
   for (let step = 0; step < count; step++) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
   }
@@ -20,21 +20,21 @@ test('a screen reader raises a level by 1 dB and hears the voice and unit', () =
   fireEvent.press(screen.getByRole('radio', { name: 'Fifth' }));
   adjustSlider('Voice 2 level', 'decrement', 6);
   adjustSlider('Voice 2 level', 'increment');
-  expect(screen.getByRole('slider', { name: 'Voice 2 level' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Voice 2 level' })).toHaveAccessibilityValue({
     text: '−11 dB',
   });
 });
 
 test('a screen reader pans a voice', () => {
   adjustSlider('Voice 1 pan', 'decrement', 2);
-  expect(screen.getByRole('slider', { name: 'Voice 1 pan' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Voice 1 pan' })).toHaveAccessibilityValue({
     text: '10% left',
   });
 });
 
 test('a screen reader doubles the rate in three steps', () => {
   adjustSlider('Base rate', 'increment', 3);
-  expect(screen.getByRole('slider', { name: 'Base rate' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Base rate' })).toHaveAccessibilityValue({
     text: '4 pulses/s',
   });
 });

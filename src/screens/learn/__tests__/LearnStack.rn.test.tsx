@@ -103,7 +103,7 @@ test('leaving a quiz stops its sound', async () => {
 
 test('a screen reader can change the rate of an example', async () => {
   await openModule(/^1\. /);
-  const slider = screen.getByRole('slider', { name: 'Example rate' });
+  const slider = screen.getByRole('adjustable', { name: 'Example rate' });
 
   await act(async () =>
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
