@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark } from '@/components/rings/BrandMark';
 import { RailTransport } from '@/components/transport/RailTransport';
@@ -27,7 +27,7 @@ interface HomeLayoutProps {
 export function HomeLayout({ tabNames, activeTabName, onSelectTab, children }: HomeLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const hasRail = width > height;
   const hasTransportBar = !hasRail || height >= MIN_HEIGHT_WITH_TRANSPORT_BAR;
 
