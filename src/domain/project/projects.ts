@@ -1,6 +1,7 @@
 import { BEATS_PER_BAR, MAX_DURATION_SECONDS, MAX_NAME_LENGTH } from '@/constants/limits';
 
 import { createId } from '../common/id';
+import { truncateName } from '../common/parse';
 import { fail, type Result, succeed } from '../common/result';
 import { createPatch } from '../patch/patches';
 import { getClipEndBeat } from './mixing';
@@ -35,7 +36,7 @@ export function copyClip(clip: Clip): Clip {
 /** Returns an independent project with new ids, named "<name> copy". */
 export function copyProject(project: Project): Project {
   const suffix = ' copy';
-  const prefix = [...project.name].slice(0, MAX_NAME_LENGTH - suffix.length).join('');
+  const prefix = truncateName(project.name, MAX_NAME_LENGTH - suffix.length);
   return {
     ...createProject(prefix + suffix),
     tempoBpm: project.tempoBpm,

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 
 import { BEATS_PER_BAR } from '@/constants/limits';
 import { clamp } from '@/domain/common/math';
@@ -166,25 +166,4 @@ export function createProjectSession(
     },
     dispose: () => playback.getState().release(sourceId),
   };
-}
-
-export function useProject<Selected>(
-  session: ProjectSession,
-  selector: (project: Project) => Selected,
-): Selected {
-  return useStore(session.history, (state) => selector(state.present));
-}
-
-export function useSelection<Selected>(
-  session: ProjectSession,
-  selector: (state: SelectionState) => Selected,
-): Selected {
-  return useStore(session.selection, selector);
-}
-
-export function useLoop(session: ProjectSession): BeatRange | null {
-  const range = useSelection(session, (state) => state.range);
-  const isLooping = useSelection(session, (state) => state.isLooping);
-  const lengthBeats = useProject(session, (project) => project.lengthBeats);
-  return getLoop(range, isLooping, lengthBeats);
 }

@@ -19,7 +19,8 @@ import { usePatchMotion } from '@/hooks/usePlaybackMotion';
 import { useDialogs } from '@/modals/dialogStore';
 import { createClipDocument } from '@/store/compose/clipDocument';
 import { useProjects } from '@/store/compose/composeStores';
-import { type ProjectSession, useProject } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import {
   createPlayableEditor,
   type PlayableEditor,

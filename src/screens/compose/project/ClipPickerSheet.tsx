@@ -13,7 +13,8 @@ import { createClip, insertClip } from '@/domain/project/clipEdits';
 import { formatBarAndBeat } from '@/domain/project/time';
 import { addTrack } from '@/domain/project/trackEdits';
 import { Sheet } from '@/modals/Sheet';
-import { type ProjectSession, useProject, useSelection } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useProject, useSelection } from '@/store/compose/sessionHooks';
 import { useLab } from '@/store/lab';
 import { useLibrary } from '@/store/libraryStore';
 

@@ -5,7 +5,7 @@ import { Slider } from '@/components/controls/Slider';
 import { Toggle } from '@/components/controls/Toggle';
 import { Divider } from '@/components/layout/Divider';
 import { SettingRow } from '@/components/layout/SettingRow';
-import { GAIN_RANGE_DB, type NumberRange, PULSES_PER_BEAT_RANGE } from '@/constants/limits';
+import { GAIN_RANGE_DB, type NumberRange } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
 import { formatDecibels, formatNumber } from '@/domain/common/format';
 import { getNearestPulsesPerBeat } from '@/domain/music/pulsesPerBeat';
@@ -23,17 +23,16 @@ import { getClipEndBeat } from '@/domain/project/mixing';
 import { formatBeatCount, formatPosition } from '@/domain/project/positions';
 import { getMaxBeat } from '@/domain/project/projectLimits';
 import { useDialogs } from '@/modals/dialogStore';
-import { getNameField, getNumberField } from '@/modals/promptPresets';
+import { getNameField, getNumberField, getPulsesPerBeatField } from '@/modals/promptPresets';
 import { Sheet } from '@/modals/Sheet';
-import { type ProjectSession, useProject } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 
 import { getPositionField } from './positionField';
 import { TrackChips } from './TrackChips';
 import { useProjectEdit } from './useProjectEdit';
 import { useClipLocation } from './useSelectedItem';
 import { ValueRow } from './ValueRow';
-
-const PULSES_PER_BEAT_SUGGESTIONS = ['0.5', '1', '2', '3', '4', '8'];
 
 interface ClipSettingsSheetProps {
   session: ProjectSession;
@@ -90,13 +89,10 @@ function SoundRows({ session, location: { clip } }: RowsProps) {
       label: 'Gain',
       onSubmit: changeGain,
     });
-  const promptForPulsesPerBeat = () =>
+  const promptForPulsesPerBeat = (value: number) =>
     dialogs.prompt({
-      ...getNumberField(pulsesPerBeat ?? 1, PULSES_PER_BEAT_RANGE),
+      ...getPulsesPerBeatField(value),
       title: 'Follow tempo',
-      label: 'Pulses per beat',
-      initialText: String(pulsesPerBeat),
-      suggestions: PULSES_PER_BEAT_SUGGESTIONS,
       onSubmit: changePulsesPerBeat,
     });
 
@@ -132,7 +128,7 @@ function SoundRows({ session, location: { clip } }: RowsProps) {
         <ValueRow
           title="Pulses per beat"
           value={formatNumber(pulsesPerBeat, 3)}
-          onPress={promptForPulsesPerBeat}
+          onPress={() => promptForPulsesPerBeat(pulsesPerBeat)}
         />
       )}
     </View>

@@ -13,12 +13,8 @@ import type { BeatRange, Project } from '@/domain/project/types';
 import { useDialogs } from '@/modals/dialogStore';
 import { getNameField, getNumberField } from '@/modals/promptPresets';
 import { Sheet } from '@/modals/Sheet';
-import {
-  getLoop,
-  type ProjectSession,
-  useProject,
-  useSelection,
-} from '@/store/compose/projectSession';
+import { getLoop, type ProjectSession } from '@/store/compose/projectSession';
+import { useProject, useSelection } from '@/store/compose/sessionHooks';
 
 import { formatProjectDuration } from '../projectList/describeProject';
 import { getPositionField } from './positionField';

@@ -11,7 +11,8 @@ import { formatNumber } from '@/domain/common/format';
 import { type Size, useContainerSize } from '@/hooks/useContainerSize';
 import { useAutosave } from '@/store/autosaveStore';
 import { useProjects } from '@/store/compose/composeStores';
-import { type ProjectSession, useLoop, useProject } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useLoop, useProject } from '@/store/compose/sessionHooks';
 import { usePlayback } from '@/store/playback/playbackStore';
 import { useFontScale } from '@/theme/fontScale';
 

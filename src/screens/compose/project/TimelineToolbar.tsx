@@ -7,7 +7,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { MAX_TRACK_COUNT } from '@/constants/limits';
 import { addTrack } from '@/domain/project/trackEdits';
-import { type ProjectSession, useLoop, useProject } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useLoop, useProject } from '@/store/compose/sessionHooks';
 import { useSettings } from '@/store/settingsStore';
 
 import { useProjectEdit } from './useProjectEdit';

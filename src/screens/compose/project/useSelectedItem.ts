@@ -2,7 +2,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type ClipLocation, findClip } from '@/domain/project/clipEdits';
 import type { RatePoint } from '@/domain/project/types';
-import { type ProjectSession, useProject, useSelection } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useProject, useSelection } from '@/store/compose/sessionHooks';
 
 export function useClipLocation(session: ProjectSession, clipId: string | null) {
   return useProject(

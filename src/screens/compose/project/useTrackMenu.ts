@@ -11,12 +11,10 @@ import { formatCount, formatDecibels, formatPan } from '@/domain/common/format';
 import { moveTrack, removeTrack, updateTrack } from '@/domain/project/trackEdits';
 import type { Track } from '@/domain/project/types';
 import { type MenuAction, useDialogs } from '@/modals/dialogStore';
-import { getNameField, getNumberField } from '@/modals/promptPresets';
+import { getNameField, getNumberField, getPanField } from '@/modals/promptPresets';
 import type { ProjectSession } from '@/store/compose/projectSession';
 
 import { useProjectEdit } from './useProjectEdit';
-
-const PAN_PERCENT_RANGE = { min: -100, max: 100 };
 
 /** Returns a function that shows a track's menu. */
 export function useTrackMenu(session: ProjectSession): (trackId: string) => void {
@@ -41,11 +39,9 @@ export function useTrackMenu(session: ProjectSession): (trackId: string) => void
       });
     const promptForPan = () =>
       dialogs.prompt({
-        ...getNumberField(pan * 100, PAN_PERCENT_RANGE, '%'),
+        ...getPanField(pan),
         title: name,
-        label: 'Pan',
-        hint: '−100 is left, 0 is the centre and 100 is right.',
-        onSubmit: (percent) => changeTrack({ pan: percent / 100 }),
+        onSubmit: (value) => changeTrack({ pan: value }),
       });
     return [
       { title: 'Rename', icon: Pencil, onPress: promptForName },

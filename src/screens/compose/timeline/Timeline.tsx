@@ -3,7 +3,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type { Size } from '@/hooks/useContainerSize';
-import { type ProjectSession, useProject } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { createThemedStyles } from '@/theme/theme';
 
 import { SELECTION_BAR_CLEARANCE, SelectionBar } from '../project/SelectionBar';

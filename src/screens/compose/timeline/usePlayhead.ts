@@ -10,7 +10,8 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { convertSecondsToBeats } from '@/domain/project/time';
 import { usePlayheadSeconds } from '@/hooks/usePlaybackMotion';
-import { type ProjectSession, useLoop, useProject } from '@/store/compose/projectSession';
+import type { ProjectSession } from '@/store/compose/projectSession';
+import { useLoop, useProject } from '@/store/compose/sessionHooks';
 import { useIsPlaying, usePlayback } from '@/store/playback/playbackStore';
 
 import { getFollowScrollBeat, wrapIntoLoop } from './follow';

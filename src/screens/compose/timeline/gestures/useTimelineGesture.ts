@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 
-import { useLoop } from '@/store/compose/projectSession';
+import { useLoop } from '@/store/compose/sessionHooks';
 import { useSettings } from '@/store/settingsStore';
 
 import type { TimelineContextValue } from '../timelineContext';

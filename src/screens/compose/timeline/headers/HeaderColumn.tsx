@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { createThemedStyles } from '@/theme/theme';
 
 import { createHeaderGesture } from '../gestures/timelineGesture';

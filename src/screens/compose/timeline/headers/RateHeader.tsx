@@ -7,7 +7,7 @@ import { Chip } from '@/components/controls/Chip';
 import { SPACING } from '@/constants/tokens';
 import { roundToStep } from '@/domain/common/math';
 import { formatMultiplier, getMultiplier } from '@/domain/project/rateLane';
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { useFontScale } from '@/theme/fontScale';
 import { createThemedStyles } from '@/theme/theme';
 

@@ -9,7 +9,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { IconButton } from '@/components/controls/IconButton';
 import { SPACING } from '@/constants/tokens';
 import { type MenuAction, useDialogs } from '@/modals/dialogStore';
-import { useLoop } from '@/store/compose/projectSession';
+import { useLoop } from '@/store/compose/sessionHooks';
 
 import { RULER_HEIGHT } from '../layout';
 import { useTimeline } from '../timelineContext';

@@ -1,7 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 
 import type { Clip } from '@/domain/project/types';
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { useColors } from '@/theme/theme';
 
 import { getClipPaths } from '../drawing/clipPaths';

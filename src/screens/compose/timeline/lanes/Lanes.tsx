@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { addAlpha, createThemedStyles } from '@/theme/theme';
 
 import { getTile, getTileX, listTileIndices, type Tile, type TileWindow } from '../drawing/tiles';

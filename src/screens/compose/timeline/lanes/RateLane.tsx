@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { formatMultiplier } from '@/domain/project/rateLane';
 import { formatBarAndBeat } from '@/domain/project/time';
 import type { RatePoint } from '@/domain/project/types';
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { useColors } from '@/theme/theme';
 
 import { useRatePointActions } from '../../project/useRatePointActions';

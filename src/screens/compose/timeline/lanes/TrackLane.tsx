@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { findClipIndexRange } from '@/domain/project/clipTiming';
 import { isTrackAudible } from '@/domain/project/mixing';
 import type { Clip } from '@/domain/project/types';
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 
 import { type Tile, TILE_WIDTH } from '../drawing/tiles';
 import { CLIP_INSET } from '../layout';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { RADIUS, SPACING } from '@/constants/tokens';
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { addAlpha, createThemedStyles } from '@/theme/theme';
 
 import { RULER_HEIGHT } from '../layout';

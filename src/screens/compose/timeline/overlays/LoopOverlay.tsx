@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { BeatRange } from '@/domain/project/types';
-import { useLoop } from '@/store/compose/projectSession';
+import { useLoop } from '@/store/compose/sessionHooks';
 import { addAlpha, createThemedStyles } from '@/theme/theme';
 
 import type { Draft } from '../gestures/types';

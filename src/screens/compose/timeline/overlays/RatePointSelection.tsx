@@ -8,7 +8,7 @@ import Animated, {
 import Svg from 'react-native-svg';
 
 import type { RatePoint } from '@/domain/project/types';
-import { useProject } from '@/store/compose/projectSession';
+import { useProject } from '@/store/compose/sessionHooks';
 import { addAlpha, createThemedStyles, useColors } from '@/theme/theme';
 
 import { getRatePaths } from '../drawing/ratePaths';
