@@ -5,6 +5,8 @@ import type { PreviewControls } from '../../dev/previewControls';
 
 /** Autosave's delay of 1 s, and time for the write. */
 const AUTOSAVE_WAIT_MS = 2500;
+/** The least time that a person needs to quit: enough for a write, but less than autosave's delay. */
+const FORCE_QUIT_DELAY_MS = 600;
 
 export async function openApp(page: Page, path = '/'): Promise<void> {
   await page.goto(path);
@@ -27,6 +29,7 @@ export async function waitForAutosave(page: Page): Promise<void> {
 
 /** Ends the app without letting it save, and starts it again on the same storage. */
 export async function forceQuitAndReopen(page: Page): Promise<void> {
+  await page.waitForTimeout(FORCE_QUIT_DELAY_MS);
   await page.evaluate(() => {
     for (const eventName of ['visibilitychange', 'pagehide', 'beforeunload']) {
       window.addEventListener(eventName, (event) => event.stopImmediatePropagation(), true);
