@@ -29,6 +29,9 @@ export const baseConfig = {
   reporter: 'list',
   // Audio plays in real time, so browsers must not compete for the CPU.
   workers: 1,
+  // A stall of a shared machine can break a gesture's timing. The report lists such a test as flaky.
+  retries: process.env.CI ? 1 : 0,
+  forbidOnly: Boolean(process.env.CI),
   // Covers a development server's first bundle on a slow machine.
   timeout: 240_000,
   expect: { timeout: 15_000 },
