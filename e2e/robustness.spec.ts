@@ -1,11 +1,13 @@
 import {
   causeRenderingError,
   expect,
+  forceQuitAndReopen,
   MAJOR_RATIOS,
   openApp,
   RENDERING_ERROR_PATTERN,
   reopenWithFault,
   rotateScreen,
+  simulate,
   test,
   waitForAutosave,
 } from './support';
@@ -155,6 +157,15 @@ test.describe('with saved work', () => {
       await expect(lab.ratios).toHaveText(MAJOR_RATIOS);
     });
   }
+
+  test('a kill during a save leaves the previous version whole', async ({ page, lab }) => {
+    await Promise.all([simulate(page, 'stallNextCommit'), lab.selectOption('Fifth')]);
+
+    await forceQuitAndReopen(page);
+
+    await expect(lab.ratios).toHaveText(MAJOR_RATIOS);
+    await expect(page.getByTestId('transport')).toContainText('Major');
+  });
 
   test('a damaged database is replaced after a confirmation', async ({ page, lab }) => {
     await reopenWithFault(page, 'damaged');

@@ -4,6 +4,8 @@ import type { DatabaseService } from '@/services/types';
 export interface DatabaseControls {
   /** While true, every INSERT, UPDATE and DELETE fails as it does on a full disk. */
   setDatabaseWritesFailing(isFailing: boolean): void;
+  /** The next COMMIT never runs, which leaves its transaction open. Resolves when it arrives. */
+  stallNextCommit(): Promise<void>;
 }
 
 const STARTUP_FAULTS = ['stalled', 'unavailable', 'damaged', 'newer'] as const;
@@ -27,6 +29,7 @@ export function addFaultInjection(
   startupFault: StartupFault | undefined,
 ): { database: DatabaseService; databaseControls: DatabaseControls } {
   let areWritesFailing = false;
+  let reportStalledCommit: (() => void) | undefined;
 
   function checkStatement(source: string): void {
     if (startupFault === 'damaged') {
@@ -46,6 +49,10 @@ export function addFaultInjection(
     return {
       async execAsync(source) {
         checkStatement(source);
+        if (source === 'COMMIT' && reportStalledCommit) {
+          reportStalledCommit();
+          return new Promise(() => {});
+        }
         return connection.execAsync(source);
       },
       async runAsync(source, params) {
@@ -73,6 +80,7 @@ export function addFaultInjection(
       setDatabaseWritesFailing(isFailing) {
         areWritesFailing = isFailing;
       },
+      stallNextCommit: () => new Promise((resolve) => (reportStalledCommit = resolve)),
     },
   };
 }
