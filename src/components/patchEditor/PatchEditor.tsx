@@ -27,7 +27,7 @@ interface PatchEditorProps {
   /** From `usePatchMotion`. */
   motion: Motion;
   /** The rate that the rings and strips show, for a patch that follows a tempo. */
-  ringRateHz?: number;
+  syncedRateHz?: number;
   /** Replaces the rate card and hides Record, for a patch that follows a tempo. */
   rateCard?: ReactNode;
   /** Above the rate card. */
@@ -61,7 +61,7 @@ function StackedLayout({ size, ...props }: LayoutProps) {
       <RateSection {...props} />
       <View style={hasTwoColumns ? styles.columns : styles.stack}>
         <View style={hasTwoColumns && styles.fill}>
-          <VoiceList baseRateHz={props.ringRateHz} />
+          <VoiceList baseRateHz={props.syncedRateHz} />
         </View>
         <View style={[styles.stack, hasTwoColumns && styles.secondColumn]}>
           <SoundCards {...props} />
@@ -81,15 +81,15 @@ function SideBySideLayout({ size, ...props }: LayoutProps) {
       </View>
       <FadingScrollView contentStyle={styles.scrollContent}>
         {!isTall && <RateSection {...props} />}
-        <VoiceList baseRateHz={props.ringRateHz} />
+        <VoiceList baseRateHz={props.syncedRateHz} />
         <SoundCards {...props} />
       </FadingScrollView>
     </View>
   );
 }
 
-function RingsSection({ motion, ringRateHz, rateCard }: PatchEditorProps) {
-  return <RingsPane motion={motion} rateHz={ringRateHz} canRecord={!rateCard} />;
+function RingsSection({ motion, syncedRateHz, rateCard }: PatchEditorProps) {
+  return <RingsPane motion={motion} rateHz={syncedRateHz} canRecord={!rateCard} />;
 }
 
 function RateSection({ header, rateCard }: PatchEditorProps) {

@@ -2,15 +2,14 @@ import { getIntervalName } from '@/domain/music/intervals';
 import { formatVoiceFrequency, isTooHighToHear } from '@/domain/music/rates';
 import { getRatioValue } from '@/domain/music/ratios';
 import type { Voice } from '@/domain/patch/types';
-import { selectRateHz, usePatchEditor } from '@/store/patchEditor/patchEditorStore';
+import { usePatchEditor } from '@/store/patchEditor/patchEditorStore';
 
 import { AppText } from '../AppText';
+import { useCaptionRateHz } from './CaptionRate';
 
 export interface VoiceCaptionProps {
   voice: Voice;
   index: number;
-  /** Replaces the editor's rate, for a patch that follows a tempo. */
-  baseRateHz?: number;
 }
 
 interface CaptionLinesProps {
@@ -33,14 +32,12 @@ export function CaptionLines({ title, detail, isWarning }: CaptionLinesProps) {
 }
 
 /** A strip's interval name, and its pulse rate or note. */
-export function VoiceCaption({ voice, baseRateHz }: VoiceCaptionProps) {
-  const frequencyText = usePatchEditor((state) => {
-    const frequencyHz = (baseRateHz ?? selectRateHz(state)) * getRatioValue(voice);
-    return isTooHighToHear(frequencyHz, state.sampleRate)
-      ? null
-      : formatVoiceFrequency(frequencyHz);
-  });
-  const detail = voice.muted ? 'Muted' : (frequencyText ?? 'Too high to hear');
-  const isWarning = !voice.muted && frequencyText === null;
-  return <CaptionLines title={getIntervalName(voice)} detail={detail} isWarning={isWarning} />;
+export function VoiceCaption({ voice }: VoiceCaptionProps) {
+  const frequencyHz = useCaptionRateHz() * getRatioValue(voice);
+  const sampleRate = usePatchEditor((state) => state.sampleRate);
+  const title = getIntervalName(voice);
+  if (voice.muted) return <CaptionLines title={title} detail="Muted" />;
+  if (isTooHighToHear(frequencyHz, sampleRate))
+    return <CaptionLines title={title} detail="Too high to hear" isWarning />;
+  return <CaptionLines title={title} detail={formatVoiceFrequency(frequencyHz)} />;
 }

@@ -12,6 +12,7 @@ import { useFontScale } from '@/theme/fontScale';
 
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
+import { CaptionRateProvider } from './CaptionRate';
 import { VoiceCaption, type VoiceCaptionProps } from './VoiceCaption';
 import { VoiceStrip } from './VoiceStrip';
 
@@ -20,7 +21,8 @@ const MIN_ONE_LINE_STRIP_WIDTH = 332;
 interface VoiceListProps {
   /** Replaces each strip's interval name and rate; the plug-in shows its MIDI channel. */
   Caption?: ComponentType<VoiceCaptionProps>;
-  baseRateHz?: VoiceCaptionProps['baseRateHz'];
+  /** Replaces the editor's rate, for a patch that follows a tempo. */
+  baseRateHz?: number;
 }
 
 export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps) {
@@ -48,16 +50,17 @@ export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps
         />
       </View>
       <View style={styles.strips}>
-        {voiceIds.map((voiceId, index) => (
-          <VoiceStrip
-            key={voiceId}
-            voiceId={voiceId}
-            index={index}
-            isStacked={isStacked}
-            Caption={Caption}
-            baseRateHz={baseRateHz}
-          />
-        ))}
+        <CaptionRateProvider baseRateHz={baseRateHz}>
+          {voiceIds.map((voiceId, index) => (
+            <VoiceStrip
+              key={voiceId}
+              voiceId={voiceId}
+              index={index}
+              isStacked={isStacked}
+              Caption={Caption}
+            />
+          ))}
+        </CaptionRateProvider>
       </View>
     </View>
   );

@@ -26,10 +26,9 @@ interface VoiceStripProps {
   /** Puts the caption on a line of its own, for a narrow container or large text. */
   isStacked: boolean;
   Caption: ComponentType<VoiceCaptionProps>;
-  baseRateHz: VoiceCaptionProps['baseRateHz'];
 }
 
-export function VoiceStrip({ voiceId, index, isStacked, Caption, baseRateHz }: VoiceStripProps) {
+export function VoiceStrip({ voiceId, index, isStacked, Caption }: VoiceStripProps) {
   const colors = useColors();
   const styles = useStyles();
   const voice = usePatchEditor(({ patch }) => patch.voices.find(({ id }) => id === voiceId));
@@ -40,7 +39,7 @@ export function VoiceStrip({ voiceId, index, isStacked, Caption, baseRateHz }: V
 
   const color = voice.muted ? colors.textSecondary : getPaletteColor(colors, index);
   const knobProps = { color, onGestureStart: beginGesture, onGestureEnd: endGesture };
-  const caption = <Caption voice={voice} index={index} baseRateHz={baseRateHz} />;
+  const caption = <Caption voice={voice} index={index} />;
 
   return (
     <View testID={`voice-strip-${index + 1}`} style={styles.strip}>

@@ -7,6 +7,8 @@ import { getCommonCycle } from './ratios';
 const BLEND_START_HZ = 10;
 const BLEND_STEP_COUNT = 6;
 const FLASH_DECAY_SECONDS = 0.09;
+/** A fainter flash counts as ended, so that its view is not updated until the next onset. */
+const MIN_VISIBLE_INTENSITY = 0.08;
 const MAX_HAND_TURNS_PER_SECOND = 2;
 
 export interface RingCycle {
@@ -48,9 +50,10 @@ export function getFlash(cycle: RingCycle, basePhase: number, baseRateHz: number
   if (pulsePhase < 0) return { dotIndex: 0, intensity: 0 };
   const periodFraction = pulsePhase % 1;
   const secondsSinceOnset = periodFraction / (baseRateHz * pulsesPerBaseCycle);
+  const intensity = Math.exp(-secondsSinceOnset / FLASH_DECAY_SECONDS) * (1 - periodFraction);
   return {
     dotIndex: Math.floor(pulsePhase) % cycle.dotCount,
-    intensity: Math.exp(-secondsSinceOnset / FLASH_DECAY_SECONDS) * (1 - periodFraction),
+    intensity: intensity < MIN_VISIBLE_INTENSITY ? 0 : intensity,
   };
 }
 

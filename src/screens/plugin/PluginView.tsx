@@ -3,15 +3,14 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/layout/Card';
 import { FadingScrollView } from '@/components/layout/FadingScrollView';
-import { VoiceList } from '@/components/patchEditor/VoiceList';
 import { SPACING } from '@/constants/tokens';
 import { type Size, useContainerSize } from '@/hooks/useContainerSize';
 import { createThemedStyles } from '@/theme/theme';
 
-import { MidiVoiceCaption } from './MidiVoiceCaption';
 import { OutputModeControl, OutputSettings, PitchBendNote } from './OutputControls';
 import { PluginRateCard, PluginRings } from './PluginRate';
 import { PluginSections } from './PluginSections';
+import { PluginVoiceList } from './PluginVoiceList';
 import { StatusLine } from './StatusLine';
 
 const MIN_TWO_COLUMN_WIDTH = 660;
@@ -39,7 +38,6 @@ function NarrowLayout({ width, height }: Size) {
   const styles = useStyles();
   const isTall = height >= MIN_TALL_HEIGHT;
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
-  const voices = <VoiceList Caption={MidiVoiceCaption} />;
   const rings = (
     <View style={styles.columnRings}>
       <PluginRings />
@@ -52,14 +50,18 @@ function NarrowLayout({ width, height }: Size) {
         <PitchBendNote />
         {isTall && rings}
         <PluginRateCard />
-        {!hasTwoColumns && voices}
+        {!hasTwoColumns && <PluginVoiceList />}
         <Card style={styles.settingsCard}>
           <OutputSettings isInline={false} />
         </Card>
         <PluginSections />
         {!isTall && rings}
       </FadingScrollView>
-      {hasTwoColumns && <FadingScrollView>{voices}</FadingScrollView>}
+      {hasTwoColumns && (
+        <FadingScrollView>
+          <PluginVoiceList />
+        </FadingScrollView>
+      )}
     </View>
   );
 }
@@ -94,7 +96,7 @@ function WideLayout({ height }: Size) {
           </FadingScrollView>
         )}
         <FadingScrollView>
-          <VoiceList Caption={MidiVoiceCaption} />
+          <PluginVoiceList />
           {isTall && <PluginSections />}
         </FadingScrollView>
       </View>

@@ -116,7 +116,7 @@ function ClipEditor({ session, location }: { session: ProjectSession; location: 
           onPress={() => setAreSettingsOpen(true)}
         />
       </ScreenHeader>
-      <PatchEditor motion={motion} rateCard={rateCard} ringRateHz={tempoRateHz} />
+      <PatchEditor motion={motion} rateCard={rateCard} syncedRateHz={tempoRateHz} />
       <ClipSettingsSheet
         session={session}
         clipId={clip.id}

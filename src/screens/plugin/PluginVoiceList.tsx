@@ -1,10 +1,12 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { useCaptionRateHz } from '@/components/patchEditor/CaptionRate';
 import {
   CaptionLines,
   VoiceCaption,
   type VoiceCaptionProps,
 } from '@/components/patchEditor/VoiceCaption';
+import { VoiceList } from '@/components/patchEditor/VoiceList';
 import { formatNote } from '@/domain/music/notes';
 import { formatVoiceFrequency, getRateReadout } from '@/domain/music/rates';
 import { getRatioValue } from '@/domain/music/ratios';
@@ -23,12 +25,12 @@ function describeOutput(outputMode: OutputMode, frequencyHz: number, note: numbe
 }
 
 /** A strip's channel and note, as the processor reports them, or why it sends nothing. */
-export function MidiVoiceCaption({ voice, index }: VoiceCaptionProps) {
+function MidiVoiceCaption({ voice, index }: VoiceCaptionProps) {
   const outputMode = usePlugin((state) => state.settings.outputMode);
-  const baseRateHz = usePlugin((state) => state.status?.baseRateHz);
+  const baseRateHz = useCaptionRateHz();
   const status = usePlugin(useShallow((state) => state.status?.voices[index]));
-  if (outputMode === 'internal' || !status || baseRateHz === undefined) {
-    return <VoiceCaption voice={voice} index={index} baseRateHz={baseRateHz} />;
+  if (outputMode === 'internal' || !status) {
+    return <VoiceCaption voice={voice} index={index} />;
   }
 
   const title = `Channel ${status.channel}`;
@@ -38,4 +40,9 @@ export function MidiVoiceCaption({ voice, index }: VoiceCaptionProps) {
   const frequencyHz = baseRateHz * getRatioValue(voice);
   const detail = status.note === null ? '' : describeOutput(outputMode, frequencyHz, status.note);
   return <CaptionLines title={title} detail={detail} />;
+}
+
+export function PluginVoiceList() {
+  const baseRateHz = usePlugin((state) => state.status?.baseRateHz);
+  return <VoiceList Caption={MidiVoiceCaption} baseRateHz={baseRateHz} />;
 }
