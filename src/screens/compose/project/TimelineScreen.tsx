@@ -26,7 +26,7 @@ import { ProjectSettingsSheet } from './ProjectSettingsSheet';
 import { TimelineToolbar } from './TimelineToolbar';
 import { useClipActions } from './useClipActions';
 
-const SAVE_STATUS_LABELS = { saved: 'Saved', pending: 'Saving…', failed: 'Not saved' };
+const SAVE_STATUS_LABELS = { saved: 'Saved', pending: 'Saving', failed: 'Not saved' };
 /** In a lower screen the toolbar moves into the header, if that is wide enough. */
 const MIN_HEIGHT_WITH_TOOLBAR_ROW = 480;
 const MIN_WIDTH_WITH_INLINE_TOOLBAR = 620;
