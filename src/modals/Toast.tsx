@@ -1,14 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { RADIUS, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/theme/theme';
+import { addAlpha, createThemedStyles } from '@/theme/theme';
 
 import { useDialogState, useDialogStore } from './dialogStore';
 
+/** The height of the transport and the tab bar. */
+const TRANSPORT_CLEARANCE = 128;
 const BASE_DURATION_MS = 1800;
 const READING_MS_PER_CHARACTER = 40;
 
@@ -17,6 +19,7 @@ export function Toast() {
   const insets = useSafeAreaInsets();
   const store = useDialogStore();
   const toast = useDialogState((state) => state.toast);
+  const isSheetOpen = useDialogState((state) => state.openSheetIds.length > 0);
 
   useEffect(() => {
     if (!toast) return;
@@ -27,10 +30,13 @@ export function Toast() {
   }, [toast, store]);
 
   if (!toast) return null;
+  const position = isSheetOpen
+    ? { top: insets.top + SPACING.gap }
+    : { bottom: insets.bottom + TRANSPORT_CLEARANCE };
   return (
-    <View style={[styles.layer, { top: insets.top + SPACING.gap }]}>
-      <Animated.View key={toast.id} entering={FadeInUp.duration(160)} style={styles.toast}>
-        <AppText variant="label" role="status" isCentered style={styles.message}>
+    <View style={[styles.layer, position]}>
+      <Animated.View key={toast.id} entering={FadeIn.duration(160)} style={styles.toast}>
+        <AppText variant="label" role="status" isCentered>
           {toast.message}
         </AppText>
       </Animated.View>
@@ -50,9 +56,10 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 480,
     paddingHorizontal: 18,
     paddingVertical: 11,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.textPrimary,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: addAlpha(colors.textSecondary, 0.4),
+    backgroundColor: colors.surfaceRaised,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
-  message: { color: colors.background },
 }));

@@ -4,7 +4,7 @@ import content from '@/assets/learn/modules.json';
 import { MAX_VOICE_COUNT, RATE_RANGE_HZ, RATIO_TERM_RANGE } from '@/constants/limits';
 
 import { createPatch } from '../patch/patches';
-import { expandRecipe } from '../patch/recipes';
+import { expandTemplate } from '../patch/templates';
 import { VOICINGS } from '../patch/types';
 import type { Example, LearnModule } from './types';
 
@@ -17,7 +17,7 @@ const NumeratorSchema = v.pipe(
   v.maxValue(RATIO_TERM_RANGE.max),
 );
 
-const RecipeSchema = v.strictObject({
+const TemplateSchema = v.strictObject({
   rateHz: RateSchema,
   glide: v.optional(
     v.strictObject({ startSeconds: v.number(), endSeconds: v.number(), toHz: RateSchema }),
@@ -31,19 +31,19 @@ const ExampleSchema = v.strictObject({
   id: TextSchema,
   guide: TextSchema,
   caption: TextSchema,
-  patch: v.strictObject({ name: TextSchema, ...RecipeSchema.entries }),
+  patch: v.strictObject({ name: TextSchema, ...TemplateSchema.entries }),
   question: TextSchema,
   // The correct choice has no patch of its own: it sounds like the example.
-  choices: v.array(v.strictObject({ label: TextSchema, patch: v.optional(RecipeSchema) })),
+  choices: v.array(v.strictObject({ label: TextSchema, patch: v.optional(TemplateSchema) })),
   answerIndex: v.number(),
   reason: TextSchema,
 });
 
 function createExample(entry: v.InferOutput<typeof ExampleSchema>): Example {
-  const patch = createPatch(expandRecipe(entry.patch.name, entry.patch));
-  const choices = entry.choices.map(({ label, patch: recipe }) => ({
+  const patch = createPatch(expandTemplate(entry.patch.name, entry.patch));
+  const choices = entry.choices.map(({ label, patch: template }) => ({
     label,
-    patch: recipe ? createPatch(expandRecipe(label, recipe)) : patch,
+    patch: template ? createPatch(expandTemplate(label, template)) : patch,
   }));
   return { ...entry, patch, choices };
 }

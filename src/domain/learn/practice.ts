@@ -2,7 +2,7 @@ import type { NumberRange } from '@/constants/limits';
 
 import { getNoteFrequencyHz } from '../music/notes';
 import { createPatch } from '../patch/patches';
-import { expandRecipe } from '../patch/recipes';
+import { expandTemplate } from '../patch/templates';
 import { type PracticeItem, SKILL_DEFINITIONS } from './practiceItems';
 import { shuffleChoices } from './quiz';
 import { pickWeighted, type Random, shuffle } from './random';
@@ -40,7 +40,7 @@ function createChoice(skill: Skill, { label, numerators }: PracticeItem, positio
     skill === 'ratio'
       ? numerators[0] / interpolateRange(CYCLE_RANGE_SECONDS, position)
       : getNoteFrequencyHz(Math.round(interpolateRange(ROOT_NOTE_RANGE, position)));
-  return { label, patch: createPatch(expandRecipe(label, { rateHz, numerators })) };
+  return { label, patch: createPatch(expandTemplate(label, { rateHz, numerators })) };
 }
 
 /** Favours the items that the listener has recently missed. `results` are oldest first. */

@@ -1,7 +1,7 @@
 import type { NumberRange } from '@/constants/limits';
 
 import { createPatch } from '../patch/patches';
-import { expandRecipe } from '../patch/recipes';
+import { expandTemplate } from '../patch/templates';
 import type { Patch } from '../patch/types';
 
 /** Everyone hears pulses at the bottom of this range and a pitch at the top. */
@@ -13,7 +13,7 @@ export const MIN_MARKED_RATE_HZ = 9;
 const SWEEP_DURATION_SECONDS = 24;
 
 export const SWEEP_PATCH: Patch = createPatch(
-  expandRecipe('Sweep', {
+  expandTemplate('Sweep', {
     rateHz: SWEEP_RANGE_HZ.min,
     glide: { startSeconds: 0, endSeconds: SWEEP_DURATION_SECONDS, toHz: SWEEP_RANGE_HZ.max },
     numerators: [1],
@@ -21,7 +21,7 @@ export const SWEEP_PATCH: Patch = createPatch(
 );
 
 export function createSteadyPatch(rateHz: number): Patch {
-  return createPatch(expandRecipe('Threshold', { rateHz, numerators: [1] }));
+  return createPatch(expandTemplate('Threshold', { rateHz, numerators: [1] }));
 }
 
 /** Where `rateHz` lies on the sweep's logarithmic scale, 0–1. */

@@ -1,8 +1,8 @@
 import { createPatch } from './patches';
-import { expandRecipe, type PatchRecipe } from './recipes';
+import { expandTemplate, type PatchTemplate } from './templates';
 import type { Patch } from './types';
 
-const RECIPES: (PatchRecipe & { name: string })[] = [
+const TEMPLATES: (PatchTemplate & { name: string })[] = [
   {
     name: 'Three against two',
     rateHz: 2,
@@ -100,6 +100,6 @@ const RECIPES: (PatchRecipe & { name: string })[] = [
 ];
 
 /** Read-only. Load one through `createPatch`, which gives the copy its own ids. */
-export const FACTORY_PRESETS: readonly Patch[] = RECIPES.map((recipe) =>
-  createPatch(expandRecipe(recipe.name, recipe)),
+export const FACTORY_PRESETS: readonly Patch[] = TEMPLATES.map((template) =>
+  createPatch(expandTemplate(template.name, template)),
 );

@@ -5,7 +5,7 @@ import { createFileHeader } from '../midi/standardMidiFile';
 import { exportMidi, readMidi } from './exportAndRead';
 import { createClip, createProject, createTrack, createVoices } from './projectFixtures';
 
-const clipRecipes = fc.record({
+const clipTemplates = fc.record({
   gapBeats: fc.constantFrom(0, 0, 0.001, 1, 3),
   lengthBeats: fc.constantFrom(0.25, 1, 1.0002, 2),
   hasFades: fc.boolean(),
@@ -13,9 +13,9 @@ const clipRecipes = fc.record({
   rates: fc.array(fc.constantFrom(2, 12, 19.9, 220), { minLength: 1, maxLength: 2 }),
 });
 
-function createTrackFromRecipes(recipes) {
+function createTrackFromTemplates(templates) {
   let endBeat = 0;
-  const clips = recipes.map(({ gapBeats, lengthBeats, hasFades, voiceCount, rates }) => {
+  const clips = templates.map(({ gapBeats, lengthBeats, hasFades, voiceCount, rates }) => {
     const startBeat = endBeat + gapBeats;
     endBeat = startBeat + lengthBeats;
     const fadeBeats = hasFades ? lengthBeats / 2 : 0;
@@ -56,13 +56,13 @@ function isCompleteNote(noteOn, noteOff) {
 }
 
 test('on every channel, each note lasts a tick or more and ends before the next begins', async () => {
-  const trackRecipes = fc.array(clipRecipes, { minLength: 1, maxLength: 4 });
+  const trackTemplates = fc.array(clipTemplates, { minLength: 1, maxLength: 4 });
   await fc.assert(
     fc.asyncProperty(
-      fc.array(trackRecipes, { minLength: 1, maxLength: 4 }),
+      fc.array(trackTemplates, { minLength: 1, maxLength: 4 }),
       fc.constantFrom(20, 120, 300),
-      async (recipes, tempoBpm) => {
-        const project = createProject(recipes.map(createTrackFromRecipes), { tempoBpm });
+      async (templates, tempoBpm) => {
+        const project = createProject(templates.map(createTrackFromTemplates), { tempoBpm });
         const { tracks } = await exportMidi(project);
         const brokenNotes = groupNotesByChannel(tracks).flatMap((events) =>
           events.filter(

@@ -6,7 +6,7 @@ import type { PatchDefinition, ReverbType, Voicing } from './types';
 const STEREO_WIDTH = 0.7;
 
 /** The short form in which bundled content describes a sound. */
-export interface PatchRecipe {
+export interface PatchTemplate {
   rateHz: number;
   /** Holds `rateHz` until `startSeconds`, then glides. */
   glide?: { startSeconds: number; endSeconds: number; toHz: number };
@@ -30,8 +30,8 @@ function getPan(voiceIndex: number, voiceCount: number): number {
 }
 
 /** Sets the levels so that coinciding clicks peak near −6 dBFS. */
-export function expandRecipe(name: string, recipe: PatchRecipe): PatchDefinition {
-  const { rateHz, glide, numerators, denominator = numerators[0] ?? 1, isCentered } = recipe;
+export function expandTemplate(name: string, template: PatchTemplate): PatchDefinition {
+  const { rateHz, glide, numerators, denominator = numerators[0] ?? 1, isCentered } = template;
   return {
     name,
     baseRateHz: rateHz,
@@ -48,8 +48,8 @@ export function expandRecipe(name: string, recipe: PatchRecipe): PatchDefinition
       pan: isCentered ? 0 : getPan(index, numerators.length),
       muted: false,
     })),
-    reverbType: recipe.reverbType ?? 'off',
-    reverbMix: recipe.reverbMix ?? DEFAULT_REVERB_MIX,
-    voicing: recipe.voicing ?? 'close',
+    reverbType: template.reverbType ?? 'off',
+    reverbMix: template.reverbMix ?? DEFAULT_REVERB_MIX,
+    voicing: template.voicing ?? 'close',
   };
 }
