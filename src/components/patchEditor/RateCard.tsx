@@ -22,7 +22,7 @@ import { OctaveChips } from './OctaveChips';
 import { RateCardLayout } from './RateCardLayout';
 import { RateCurveRow } from './RateCurveRow';
 
-const RATE_SUGGESTIONS = ['2', '4', '120 bpm', 'A2', 'A3', 'C4'];
+const RATE_SUGGESTIONS = ['2', '4', '120 bpm', 'A2', 'A3'];
 const MIN_WIDTH_WITH_GLIDE_ICON = 322;
 
 export function RateCard() {
