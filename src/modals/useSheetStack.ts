@@ -15,7 +15,11 @@ export function useSheetStack(isOpen: boolean, onClose: () => void): boolean {
 
   useEffect(() => {
     if (!isOpen) return;
-    store.setState(({ openSheetIds }) => ({ openSheetIds: [...openSheetIds, sheetId] }));
+    // An earlier toast would cover the new sheet.
+    store.setState(({ openSheetIds }) => ({
+      openSheetIds: [...openSheetIds, sheetId],
+      toast: null,
+    }));
     return () =>
       store.setState(({ openSheetIds }) => ({
         openSheetIds: openSheetIds.filter((id) => id !== sheetId),

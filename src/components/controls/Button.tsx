@@ -31,7 +31,11 @@ export function Button({ title, label, icon, variant = 'primary', style, ...prop
   const { fill, text, borderRadius } = VARIANTS[variant];
   const fillStyle = fill && [styles.filled, { backgroundColor: colors[fill], borderRadius }];
   return (
-    <Touchable label={label ?? title} style={[styles.button, fillStyle, style]} {...props}>
+    <Touchable
+      label={label ?? title}
+      style={[styles.button, fillStyle, variant === 'tinted' && styles.tinted, style]}
+      {...props}
+    >
       {icon && <Icon icon={icon} size={18} color={text} />}
       <AppText variant={fill ? 'bodyStrong' : 'label'} color={text} style={styles.title}>
         {title}
@@ -50,5 +54,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
   },
   filled: { minHeight: 46, gap: SPACING.gap, paddingHorizontal: 18, paddingVertical: SPACING.xs },
+  tinted: { paddingHorizontal: SPACING.gap },
   title: { flexShrink: 1, textAlign: 'center' },
 });

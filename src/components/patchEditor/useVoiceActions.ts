@@ -106,7 +106,7 @@ export function useVoiceActions(voiceId: string, title: string) {
         {
           title: 'Remove voice',
           icon: Trash,
-          detail: isLastVoice ? 'A patch needs one voice' : undefined,
+          detail: isLastVoice ? 'It’s the only one' : undefined,
           isDestructive: true,
           isDisabled: isLastVoice,
           onPress: () => edit((patch) => removeVoice(patch, voiceId)),
