@@ -1,16 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedProps,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { NumberRange } from '@/constants/limits';
 import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { clamp, roundToStep } from '@/domain/common/math';
-import { createThemedStyles, useColors } from '@/theme/theme';
+import { useColors } from '@/theme/theme';
 
 import { AppText } from '../AppText';
 import { type AdjustableProps, getAdjustableViewProps, useDraggedValue } from './adjustable';
@@ -21,6 +17,9 @@ const CENTER = MIN_TOUCH_SIZE / 2;
 const ARC_RADIUS = 17;
 const ARC_WIDTH = 3;
 const CAP_RADIUS = 12;
+const POINTER_WIDTH = 2;
+const POINTER_INNER_RADIUS = 4;
+const POINTER_OUTER_RADIUS = 10;
 const SWEEP_DEGREES = 270;
 /** The vertical drag that covers the whole range. */
 const DRAG_DISTANCE = 180;
@@ -45,10 +44,10 @@ function getAngle(value: number, range: NumberRange): number {
   return ((value - range.min) / (range.max - range.min) - 0.5) * SWEEP_DEGREES;
 }
 
-function getArcPoint(angle: number): string {
+function getDialPoint(angle: number, radius: number): string {
   'worklet';
   const radians = (angle * Math.PI) / 180;
-  return `${CENTER + ARC_RADIUS * Math.sin(radians)} ${CENTER - ARC_RADIUS * Math.cos(radians)}`;
+  return `${CENTER + radius * Math.sin(radians)} ${CENTER - radius * Math.cos(radians)}`;
 }
 
 function getArcPath(angleA: number, angleB: number): string {
@@ -58,13 +57,19 @@ function getArcPath(angleA: number, angleB: number): string {
   const endAngle = Math.max(angleA, angleB) + 0.01;
   const largeArcFlag = endAngle - startAngle > 180 ? 1 : 0;
   const radii = `${ARC_RADIUS} ${ARC_RADIUS}`;
-  return `M ${getArcPoint(startAngle)} A ${radii} 0 ${largeArcFlag} 1 ${getArcPoint(endAngle)}`;
+  const startPoint = getDialPoint(startAngle, ARC_RADIUS);
+  return `M ${startPoint} A ${radii} 0 ${largeArcFlag} 1 ${getDialPoint(endAngle, ARC_RADIUS)}`;
+}
+
+function getPointerPath(angle: number): string {
+  'worklet';
+  const innerPoint = getDialPoint(angle, POINTER_INNER_RADIUS);
+  return `M ${innerPoint} L ${getDialPoint(angle, POINTER_OUTER_RADIUS)}`;
 }
 
 export function Knob(props: KnobProps) {
   const { value, range, step, defaultValue, originValue = range.min, color, caption } = props;
   const colors = useColors();
-  const styles = useStyles();
   const { displayedValue, startDrag, moveTo, endDrag } = useDraggedValue(props, [defaultValue]);
   const unroundedValue = useSharedValue(value);
 
@@ -87,8 +92,8 @@ export function Knob(props: KnobProps) {
   const arcProps = useAnimatedProps(() => ({
     d: getArcPath(getAngle(originValue, range), getAngle(displayedValue.get(), range)),
   }));
-  const pointerStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${getAngle(displayedValue.get(), range)}deg` }],
+  const pointerProps = useAnimatedProps(() => ({
+    d: getPointerPath(getAngle(displayedValue.get(), range)),
   }));
   const viewProps = getAdjustableViewProps(props, range, (direction) =>
     props.onChange(clamp(roundToStep(value + direction * step, step), range)),
@@ -112,10 +117,13 @@ export function Knob(props: KnobProps) {
               strokeLinecap="round"
             />
             <Circle cx={CENTER} cy={CENTER} r={CAP_RADIUS} fill={colors.surfaceRaised} />
+            <AnimatedPath
+              animatedProps={pointerProps}
+              stroke={colors.textPrimary}
+              strokeWidth={POINTER_WIDTH}
+              strokeLinecap="round"
+            />
           </Svg>
-          <Animated.View style={[styles.pointerLayer, pointerStyle]}>
-            <View style={styles.pointer} />
-          </Animated.View>
         </View>
       </GestureDetector>
       {caption !== undefined && (
@@ -135,16 +143,8 @@ export function Knob(props: KnobProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { alignItems: 'center' },
   dial: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  pointerLayer: { position: 'absolute', inset: 0, alignItems: 'center' },
-  pointer: {
-    marginTop: CENTER - CAP_RADIUS + 1,
-    width: 2,
-    height: 8,
-    borderRadius: 1,
-    backgroundColor: colors.textPrimary,
-  },
   caption: { marginTop: -2 },
-}));
+});
