@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/tokens';
+import { clamp } from '@/domain/common/math';
 import { getFlash, getHandOpacity } from '@/domain/music/rings';
 import type { PatchMotion } from '@/hooks/usePlaybackMotion';
 import { addAlpha, useColors } from '@/theme/theme';
@@ -11,6 +12,8 @@ import { getDotOffset, type Ring } from './ringGeometry';
 /** Multiples of the dot's radius. */
 const FLASH_CORE_SCALE = 1.7;
 const FLASH_HALO_SCALE = 3.4;
+/** Looks like 0 to 1. At exactly 0 or 1 a renderer may redraw the view instead of blending it. */
+const FLASH_OPACITY_RANGE = { min: 0.002, max: 0.998 };
 const HAND_OVERHANG = 8;
 
 export type Motion = Readonly<SharedValue<PatchMotion | null>>;
@@ -33,8 +36,9 @@ export function RingFlash(props: RingFlashProps) {
       ? getFlash({ dotCount, baseCycleCount }, current.basePhase, current.baseRateHz)
       : { dotIndex: 0, intensity: 0 };
     const { x, y } = getDotOffset(radius, dotIndex, dotCount);
+    const opacity = clamp(Math.min(1, 1.5 * intensity) * (1 - toneBlend), FLASH_OPACITY_RANGE);
     return {
-      opacity: Math.min(1, 1.5 * intensity) * (1 - toneBlend),
+      opacity: current ? opacity : 0,
       transform: [
         { translateX: x },
         { translateY: y },
