@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useThrottledCallback } from 'use-debounce';
 
 const INTERVAL_MS = 120;
 
@@ -10,29 +11,11 @@ const INTERVAL_MS = 120;
  */
 export function useThrottledValue<Value>(getValue: () => Value, initialValue: Value): Value {
   const [value, setValue] = useState(initialValue);
-  const latestValue = useRef(initialValue);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  function receiveValue(nextValue: Value) {
-    latestValue.current = nextValue;
-    if (timer.current !== undefined) return;
-    timer.current = setTimeout(() => {
-      timer.current = undefined;
-      setValue(latestValue.current);
-    }, INTERVAL_MS);
-  }
+  const setThrottledValue = useThrottledCallback(setValue, INTERVAL_MS, { leading: false });
 
   useAnimatedReaction(getValue, (nextValue, previousValue) => {
-    if (nextValue !== previousValue) scheduleOnRN(receiveValue, nextValue);
+    if (nextValue !== previousValue) scheduleOnRN(setThrottledValue, nextValue);
   });
-
-  useEffect(
-    () => () => {
-      clearTimeout(timer.current);
-      timer.current = undefined;
-    },
-    [],
-  );
 
   return value;
 }
