@@ -19,6 +19,23 @@ body {
   min-height: 0;
 }
 
+/*
+ * A phone moves a view without redrawing it. Chromium does so only for an element with a current
+ * transform animation: with `will-change` alone it still rebuilds its layer list at every frame.
+ * This animation stays at its start, so the element keeps the transform that the app sets.
+ */
+[data-testid='tile-group'],
+[data-testid='playhead'],
+[data-testid='clip-drag-preview'] {
+  animation: composited-transform 1s infinite paused;
+}
+
+@keyframes composited-transform {
+  to {
+    transform: none;
+  }
+}
+
 /* The links between the pages appear only in a wide window with a mouse. */
 body > nav {
   display: none;

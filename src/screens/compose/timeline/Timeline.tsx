@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import type { Size } from '@/hooks/useContainerSize';
 import type { ProjectSession } from '@/store/compose/projectSession';
-import { useProject } from '@/store/compose/sessionHooks';
+import { useLoop, useProject } from '@/store/compose/sessionHooks';
 import { createThemedStyles } from '@/theme/theme';
 
 import { SELECTION_BAR_CLEARANCE, SelectionBar } from '../project/SelectionBar';
@@ -39,6 +39,7 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
   const styles = useStyles();
   const trackCount = useProject(session, (project) => project.tracks.length);
   const lengthBeats = useProject(session, (project) => project.lengthBeats);
+  const hasLoop = useLoop(session) !== null;
   const selectedItem = useSelectedItem(session);
   const { location, ratePoint } = selectedItem;
 
@@ -92,7 +93,7 @@ export function Timeline({ session, size, clipActions }: TimelineProps) {
                 )}
               </Animated.View>
             </View>
-            <LoopOverlay draft={dragState.draft} />
+            {(hasLoop || dragTarget?.kind === 'range') && <LoopOverlay draft={dragState.draft} />}
             <Playhead playheadBeat={playheadBeat} />
             {maxScrollY > 0 && <TrackScrollBar limits={limits} />}
             {dragTarget && <DragReadout draft={dragState.draft} />}

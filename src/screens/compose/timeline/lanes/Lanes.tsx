@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/store/compose/sessionHooks';
 import { addAlpha, createThemedStyles } from '@/theme/theme';
 
-import { getTile, getTileX, listTileIndices, type Tile, type TileWindow } from '../drawing/tiles';
+import { getTile, getTileX, type Tile, type TileWindow } from '../drawing/tiles';
 import { getGridLines } from '../grid';
 import { useTimeline } from '../timelineContext';
 import { RateLane } from './RateLane';
-import { TileView } from './TileView';
+import { TileRow } from './TileRow';
 import { PinnedLabels, TrackLane } from './TrackLane';
 
 const listIndices = (count: number) => Array.from({ length: count }, (_, index) => index);
@@ -27,9 +27,7 @@ export function Lanes({ tileWindow }: { tileWindow: TileWindow }) {
   return (
     <>
       <View collapsable={false} style={styles.tiles}>
-        {listTileIndices(tileWindow).map((index) => (
-          <LaneTile key={`${pixelsPerBeat}:${index}`} index={index} pixelsPerBeat={pixelsPerBeat} />
-        ))}
+        <TileRow tileWindow={tileWindow} TileContent={LaneTile} />
       </View>
       {listIndices(layout.trackCount).map((trackIndex) => (
         <PinnedLabels key={trackIndex} trackIndex={trackIndex} tile={mountedSpan} />
@@ -41,18 +39,17 @@ export function Lanes({ tileWindow }: { tileWindow: TileWindow }) {
   );
 }
 
-function LaneTile({ index, pixelsPerBeat }: { index: number; pixelsPerBeat: number }) {
+function LaneTile({ tile }: { tile: Tile }) {
   const { layout } = useTimeline();
-  const tile = getTile(index, pixelsPerBeat);
   return (
-    <TileView tile={tile} index={index}>
+    <>
       <Grid tile={tile} />
       {listIndices(layout.trackCount).map((trackIndex) => (
         <TrackLane key={trackIndex} trackIndex={trackIndex} tile={tile} />
       ))}
       <RateLane tile={tile} />
       <EndShade tile={tile} />
-    </TileView>
+    </>
   );
 }
 

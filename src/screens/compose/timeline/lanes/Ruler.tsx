@@ -9,13 +9,13 @@ import { BEATS_PER_BAR } from '@/constants/limits';
 import { formatBarAndBeat } from '@/domain/project/time';
 import { createThemedStyles, useColors } from '@/theme/theme';
 
-import { getTile, getTileX, listTileIndices, TILE_WIDTH, type TileWindow } from '../drawing/tiles';
+import { getTileX, type Tile, TILE_WIDTH, type TileWindow } from '../drawing/tiles';
 import { getGridLines } from '../grid';
 import { RULER_HEIGHT } from '../layout';
 import { useTimeline } from '../timelineContext';
 import { useThrottledValue } from '../useThrottledValue';
 import { revealBeats, type ScrollLimits } from '../viewport';
-import { TileView } from './TileView';
+import { TileRow } from './TileRow';
 
 /** The ruler is drawn in the lower part of its touch target. */
 export const RULER_BAND_HEIGHT = 30;
@@ -23,27 +23,23 @@ const MINOR_TICK_HEIGHT = 6;
 const MAJOR_TICK_HEIGHT = 24;
 
 export function Ruler({ tileWindow }: { tileWindow: TileWindow }) {
-  const { pixelsPerBeat } = tileWindow;
   return (
     <View aria-hidden collapsable={false} style={useStyles().ruler}>
-      {listTileIndices(tileWindow).map((index) => (
-        <RulerTile key={`${pixelsPerBeat}:${index}`} index={index} pixelsPerBeat={pixelsPerBeat} />
-      ))}
+      <TileRow tileWindow={tileWindow} TileContent={RulerTile} />
     </View>
   );
 }
 
-function RulerTile({ index, pixelsPerBeat }: { index: number; pixelsPerBeat: number }) {
+function RulerTile({ tile }: { tile: Tile }) {
   const styles = useStyles();
   const { textSecondary } = useColors();
-  const tile = getTile(index, pixelsPerBeat);
-  const lines = getGridLines(tile, pixelsPerBeat);
+  const lines = getGridLines(tile, tile.pixelsPerBeat);
   const ticks = lines.map(({ beat, isMajor }) => {
     const height = isMajor ? MAJOR_TICK_HEIGHT : MINOR_TICK_HEIGHT;
     return `M${getTileX(tile, beat) + 0.5} ${RULER_HEIGHT}v${-height}`;
   });
   return (
-    <TileView tile={tile} index={index}>
+    <>
       <Svg width={TILE_WIDTH} height={RULER_HEIGHT}>
         <Path d={ticks.join('')} stroke={textSecondary} strokeOpacity={0.5} />
       </Svg>
@@ -61,7 +57,7 @@ function RulerTile({ index, pixelsPerBeat }: { index: number; pixelsPerBeat: num
             {beat / BEATS_PER_BAR + 1}
           </AppText>
         ))}
-    </TileView>
+    </>
   );
 }
 

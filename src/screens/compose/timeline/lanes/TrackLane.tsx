@@ -69,13 +69,13 @@ export function TrackLane({ trackIndex, tile }: TrackLaneProps) {
 /** The labels of a track's wide clips. `tile` spans all mounted tiles. */
 export function PinnedLabels({ trackIndex, tile }: TrackLaneProps) {
   const { labels, frame } = useLane({ trackIndex, tile });
+  const pinnedLabels = labels.filter(({ clip }) => isPinned(clip, tile));
+  if (pinnedLabels.length === 0) return null;
   return (
     <View style={[styles.lane, frame]}>
-      {labels
-        .filter(({ clip }) => isPinned(clip, tile))
-        .map((label) => (
-          <PinnedClipLabel key={label.clip.id} {...label} />
-        ))}
+      {pinnedLabels.map((label) => (
+        <PinnedClipLabel key={label.clip.id} {...label} />
+      ))}
     </View>
   );
 }

@@ -54,6 +54,7 @@ export function ClipDragPreview({ location, offset }: ClipDragPreviewProps) {
   return (
     <Animated.View
       aria-hidden
+      testID="clip-drag-preview"
       style={[styles.preview, { top, width, height: layout.clipHeight }, positionStyle]}
     >
       {tiles.map((tile, index) => (
