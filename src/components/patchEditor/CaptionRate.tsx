@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { createRequiredContext } from '@/store/createStoreContext';
-import { selectRateHz, usePatchEditor } from '@/store/patchEditor/patchEditorStore';
 
-/** Faster text cannot be read, and 16 captions would be laid out again at every step of a drag. */
-const UPDATE_INTERVAL_MS = 120;
+import { useReadableRateHz } from './useReadableRateHz';
 
 const [CaptionRateContext, useCaptionRateHz] = createRequiredContext<number>('CaptionRate');
 export { useCaptionRateHz };
@@ -16,11 +13,8 @@ interface CaptionRateProviderProps {
   children: ReactNode;
 }
 
-/** Gives the strips' captions the base rate: a single change at once, and a drag at intervals. */
+/** Gives the strips' captions the base rate, without rendering the strips. */
 export function CaptionRateProvider({ baseRateHz, children }: CaptionRateProviderProps) {
-  const [editorRateHz] = useDebounce(usePatchEditor(selectRateHz), UPDATE_INTERVAL_MS, {
-    leading: true,
-    maxWait: UPDATE_INTERVAL_MS,
-  });
+  const editorRateHz = useReadableRateHz();
   return <CaptionRateContext value={baseRateHz ?? editorRateHz}>{children}</CaptionRateContext>;
 }
