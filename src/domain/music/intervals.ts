@@ -45,5 +45,12 @@ export function getIntervalName(ratio: Ratio): string {
   const inverseName = INTERVAL_NAMES[`${denominator}/${numerator}`];
   if (inverseName) return `${inverseName} down`;
   if (denominator === 1) return `Harmonic ${numerator}`;
+
+  const octaveCount = Math.floor(Math.log2(getRatioValue(ratio)));
+  if (octaveCount > 0) {
+    const simpleRatio = reduceRatio({ numerator, denominator: denominator * 2 ** octaveCount });
+    const simpleName = INTERVAL_NAMES[formatRatio(simpleRatio)];
+    if (simpleName) return `${simpleName} +${octaveCount}\u00a0oct`;
+  }
   return `${formatSignedNumber(getIntervalCents(ratio))}¢`;
 }

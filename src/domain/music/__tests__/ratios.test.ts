@@ -25,6 +25,7 @@ test.each([
   ['6/4', 'Fifth'],
   ['2/3', 'Fifth down'],
   ['5/1', 'Harmonic 5'],
+  ['14/4', 'Harmonic 7th +1\u00a0oct'],
   ['64/63', '+27¢'],
 ])('names %s %j', (text, expected) => {
   expect(getIntervalName(parseRatio(text).value)).toBe(expected);
