@@ -24,7 +24,7 @@ body {
  * transform animation: with `will-change` alone it still rebuilds its layer list at every frame.
  * This animation stays at its start, so the element keeps the transform that the app sets.
  */
-[data-testid='tile-group'],
+[data-testid='timeline-tile'],
 [data-testid='playhead'],
 [data-testid='clip-drag-preview'] {
   animation: composited-transform 1s infinite paused;
