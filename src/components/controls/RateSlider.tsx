@@ -35,8 +35,6 @@ interface RateSliderProps extends Omit<AdjustableProps, 'valueText' | 'label'> {
   valueText?: string;
   /** False gives an even sweep, for recording or for finding a threshold. */
   hasDetents?: boolean;
-  /** False hides the 20 Hz mark. */
-  hasThreshold?: boolean;
   /** Replaces a screen reader's step of a third of an octave. */
   onStep?(direction: 1 | -1): void;
 }
@@ -55,7 +53,7 @@ function getTickPath(trackLength: number): string {
 }
 
 /** The logarithmic rate control, in Hz. Moving the finger away from it makes the drag finer. */
-export function RateSlider({ hasDetents = true, hasThreshold = true, ...props }: RateSliderProps) {
+export function RateSlider({ hasDetents = true, ...props }: RateSliderProps) {
   const { value, label = 'Base rate', valueText = formatRate(value) } = props;
   const adjustable = { ...props, label, valueText };
   const colors = useColors();
@@ -113,15 +111,13 @@ export function RateSlider({ hasDetents = true, hasThreshold = true, ...props }:
         <View onLayout={onLayout} style={styles.track} {...viewProps}>
           <Svg width={width} height={MIN_TOUCH_SIZE}>
             <Path d={tickPath} stroke={addAlpha(colors.textSecondary, 0.45)} strokeWidth={1.3} />
-            {hasThreshold && (
-              <Line
-                x1={thresholdX}
-                x2={thresholdX}
-                y2={MIN_TOUCH_SIZE}
-                stroke={colors.textSecondary}
-                strokeDasharray="2 2.5"
-              />
-            )}
+            <Line
+              x1={thresholdX}
+              x2={thresholdX}
+              y2={MIN_TOUCH_SIZE}
+              stroke={colors.textSecondary}
+              strokeDasharray="2 2.5"
+            />
           </Svg>
           <Animated.View style={[styles.window, windowStyle]}>
             <Animated.View style={ticksStyle}>
@@ -135,11 +131,9 @@ export function RateSlider({ hasDetents = true, hasThreshold = true, ...props }:
       </GestureDetector>
       <View aria-hidden style={styles.labels}>
         <ScaleLabel text="Pulse" />
-        {hasThreshold && (
-          <View style={[styles.thresholdLabel, { left: thresholdX - THRESHOLD_LABEL_WIDTH / 2 }]}>
-            <ScaleLabel text={`${TONE_THRESHOLD_HZ} Hz`} />
-          </View>
-        )}
+        <View style={[styles.thresholdLabel, { left: thresholdX - THRESHOLD_LABEL_WIDTH / 2 }]}>
+          <ScaleLabel text={`${TONE_THRESHOLD_HZ} Hz`} />
+        </View>
         <ScaleLabel text="Tone" />
       </View>
     </View>

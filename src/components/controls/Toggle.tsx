@@ -4,8 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/tokens';
 import { createThemedStyles } from '@/theme/theme';
 
-import { playSelectionHaptic } from '../haptics';
-import { Touchable } from './Touchable';
+import { SwitchTarget } from './SwitchTarget';
 
 const TRACK_WIDTH = 48;
 const THUMB_SIZE = 22;
@@ -25,24 +24,18 @@ export function Toggle({ label, value, isDisabled, onChange }: ToggleProps) {
     transform: [{ translateX: withTiming(thumbOffset, { duration: 150 }) }],
   }));
 
-  function toggleValue() {
-    playSelectionHaptic();
-    onChange(!value);
-  }
-
   return (
-    <Touchable
-      role="switch"
+    <SwitchTarget
       label={label}
-      isActive={value}
+      value={value}
       isDisabled={isDisabled}
-      onPress={toggleValue}
+      onChange={onChange}
       style={styles.target}
     >
       <View style={[styles.track, value && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, value && styles.activeThumb, thumbStyle]} />
       </View>
-    </Touchable>
+    </SwitchTarget>
   );
 }
 

@@ -21,8 +21,8 @@ export interface TouchableProps {
   /** What a screen reader says. */
   label: string;
   hint?: string;
-  role?: 'button' | 'radio' | 'switch' | 'checkbox' | 'tab';
-  /** Checked for a radio, switch or checkbox; selected for a tab or button. */
+  role?: 'button' | 'radio' | 'switch' | 'tab';
+  /** Checked for a radio or switch; selected for a tab or button. */
   isActive?: boolean;
   isDisabled?: boolean;
   onPress(): void;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LevelKnob } from '@/components/controls/LevelKnob';
 import { PanKnob } from '@/components/controls/PanKnob';
+import { SwitchTarget } from '@/components/controls/SwitchTarget';
 import { Touchable } from '@/components/controls/Touchable';
-import { playSelectionHaptic } from '@/components/haptics';
 import { Icon } from '@/components/Icon';
 import { GAIN_RANGE_DB } from '@/constants/limits';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/tokens';
@@ -104,25 +104,14 @@ function MixSwitch({ letter, label, value, onChange }: MixSwitchProps) {
   const isMute = letter === 'M';
   const activeColor = isMute ? 'onPalette' : 'onAccent';
 
-  function toggleValue() {
-    playSelectionHaptic();
-    onChange(!value);
-  }
-
   return (
-    <Touchable
-      role="switch"
-      label={label}
-      isActive={value}
-      onPress={toggleValue}
-      style={styles.target}
-    >
+    <SwitchTarget label={label} value={value} onChange={onChange} style={styles.target}>
       <View style={[styles.key, value && (isMute ? styles.muted : styles.soloed)]}>
         <AppText variant="label" color={value ? activeColor : 'textSecondary'} isCompact>
           {letter}
         </AppText>
       </View>
-    </Touchable>
+    </SwitchTarget>
   );
 }
 
