@@ -43,7 +43,9 @@ export function PulseRings({ voices, baseRateHz, size, motion, title, subtitle }
       aria-label={['Pulse rings', title, subtitle].filter(Boolean).join(', ')}
       style={[styles.container, { width: size, height: size }]}
     >
-      <RingDrawing rings={rings} size={size} hasPolygons />
+      <View style={StyleSheet.absoluteFill}>
+        <RingDrawing rings={rings} size={size} hasPolygons />
+      </View>
       {title !== undefined && labelWidth > MIN_LABEL_WIDTH && (
         <CenterLabel title={title} subtitle={subtitle} width={labelWidth} maxFontSize={size / 13} />
       )}

@@ -1,5 +1,7 @@
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { addAlpha } from '@/theme/theme';
+
 import { getDotOffset, type Ring } from './ringGeometry';
 
 const MUTED_OPACITY = 0.22;
@@ -26,43 +28,71 @@ export function RingDrawing({ rings, size, hasPolygons }: RingDrawingProps) {
   );
 }
 
+/** The shapes inherit `strokeOpacity`. For a group with `opacity`, Android allocates a bitmap. */
 function RingShape(props: Ring & { hasPolygon: boolean }) {
   const { radius, dotRadius, dotCount, color, toneBlend, isMuted, hasPolygon } = props;
+  const toneOpacity = (isMuted ? MUTED_OPACITY : 1) * toneBlend;
+  const pulseOpacity = (isMuted ? MUTED_OPACITY : 1) * (1 - toneBlend);
+  const shape = { radius, dotRadius, color };
+  return (
+    <>
+      {pulseOpacity > 0 && (
+        <G fill="none" fillOpacity={pulseOpacity} strokeOpacity={pulseOpacity}>
+          <PulseShape {...shape} dotCount={dotCount} hasPolygon={hasPolygon} />
+        </G>
+      )}
+      {toneOpacity > 0 && (
+        <G fill="none" strokeOpacity={toneOpacity}>
+          <ToneShape {...shape} />
+        </G>
+      )}
+    </>
+  );
+}
+
+type ShapeProps = Pick<Ring, 'radius' | 'dotRadius' | 'color'>;
+
+const getToneWidth = (dotRadius: number) => Math.max(1.2, dotRadius * 0.7);
+
+function PulseShape(props: ShapeProps & { dotCount: number; hasPolygon: boolean }) {
+  const { radius, dotRadius, dotCount, color, hasPolygon } = props;
   const points = Array.from({ length: dotCount }, (_, dotIndex) => {
     const { x, y } = getDotOffset(radius, dotIndex, dotCount);
     return `${x.toFixed(2)} ${y.toFixed(2)}`;
   });
-  const toneWidth = Math.max(1.2, dotRadius * 0.7);
-
   return (
-    <G opacity={isMuted ? MUTED_OPACITY : 1} stroke={color} fill="none">
-      {toneBlend < 1 && (
-        <G opacity={1 - toneBlend}>
-          {hasPolygon && dotCount > 1 && dotCount <= MAX_POLYGON_CORNER_COUNT && (
-            <Path
-              d={`M ${points.join(' L ')} Z`}
-              fill={color}
-              fillOpacity={0.03}
-              strokeOpacity={0.3}
-              strokeWidth={0.8}
-            />
-          )}
-          <Circle r={radius} strokeOpacity={0.45} strokeWidth={Math.min(1.4, toneWidth - 0.3)} />
-          <Path
-            // Each dot is the round cap of a very short line.
-            d={points.map((point) => `M ${point} h 0.01`).join(' ')}
-            strokeWidth={dotRadius * 2}
-            strokeLinecap="round"
-          />
-        </G>
+    <>
+      {hasPolygon && dotCount > 1 && dotCount <= MAX_POLYGON_CORNER_COUNT && (
+        <Path
+          d={`M ${points.join(' L ')} Z`}
+          fill={addAlpha(color, 0.03)}
+          stroke={addAlpha(color, 0.3)}
+          strokeWidth={0.8}
+        />
       )}
-      {toneBlend > 0 && (
-        <G opacity={toneBlend}>
-          <Circle r={radius} strokeWidth={toneWidth * 4} strokeOpacity={0.05} />
-          <Circle r={radius} strokeWidth={toneWidth * 2.3} strokeOpacity={0.11} />
-          <Circle r={radius} strokeWidth={toneWidth} />
-        </G>
-      )}
-    </G>
+      <Circle
+        r={radius}
+        stroke={addAlpha(color, 0.45)}
+        strokeWidth={Math.min(1.4, getToneWidth(dotRadius) - 0.3)}
+      />
+      <Path
+        // Each dot is the round cap of a very short line.
+        d={points.map((point) => `M ${point} h 0.01`).join(' ')}
+        stroke={color}
+        strokeWidth={dotRadius * 2}
+        strokeLinecap="round"
+      />
+    </>
+  );
+}
+
+function ToneShape({ radius, dotRadius, color }: ShapeProps) {
+  const width = getToneWidth(dotRadius);
+  return (
+    <>
+      <Circle r={radius} stroke={addAlpha(color, 0.05)} strokeWidth={width * 4} />
+      <Circle r={radius} stroke={addAlpha(color, 0.11)} strokeWidth={width * 2.3} />
+      <Circle r={radius} stroke={color} strokeWidth={width} />
+    </>
   );
 }

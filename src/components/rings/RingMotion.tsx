@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/tokens';
 import { clamp } from '@/domain/common/math';
-import { getFlash, getHandOpacity } from '@/domain/music/rings';
+import { getFlashDotIndex, getFlashIntensity, getHandOpacity } from '@/domain/music/rings';
 import type { PatchMotion } from '@/hooks/usePlaybackMotion';
 import { addAlpha, useColors } from '@/theme/theme';
 
@@ -29,20 +33,23 @@ interface RingFlashProps extends Ring {
 export function RingFlash(props: RingFlashProps) {
   const { radius, dotRadius, dotCount, baseCycleCount, color, toneBlend, motion, hasBloom } = props;
   const colors = useColors();
+  const cycle = { dotCount, baseCycleCount };
+
+  // The style depends on these numbers alone, so the view is not updated between flashes.
+  const intensity = useDerivedValue(() => {
+    const current = motion.get();
+    return current ? getFlashIntensity(cycle, current.basePhase, current.baseRateHz) : 0;
+  });
+  const dotIndex = useDerivedValue(() => getFlashDotIndex(cycle, motion.get()?.basePhase ?? 0));
 
   const animatedStyle = useAnimatedStyle(() => {
-    const current = motion.get();
-    const { dotIndex, intensity } = current
-      ? getFlash({ dotCount, baseCycleCount }, current.basePhase, current.baseRateHz)
-      : { dotIndex: 0, intensity: 0 };
-    const { x, y } = getDotOffset(radius, dotIndex, dotCount);
-    const opacity = clamp(Math.min(1, 1.5 * intensity) * (1 - toneBlend), FLASH_OPACITY_RANGE);
+    const { x, y } = getDotOffset(radius, dotIndex.get(), dotCount);
     return {
-      opacity: current ? opacity : 0,
+      opacity: clamp(Math.min(1, 1.5 * intensity.get()) * (1 - toneBlend), FLASH_OPACITY_RANGE),
       transform: [
         { translateX: x },
         { translateY: y },
-        { scale: hasBloom ? 0.6 + 0.4 * intensity : 1 },
+        { scale: hasBloom ? 0.6 + 0.4 * intensity.get() : 1 },
       ],
     };
   });

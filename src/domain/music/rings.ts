@@ -9,18 +9,14 @@ const BLEND_STEP_COUNT = 6;
 const FLASH_DECAY_SECONDS = 0.09;
 /** A fainter flash counts as ended, so that its view is not updated until the next onset. */
 const MIN_VISIBLE_INTENSITY = 0.08;
+/** The eye cannot follow a finer fade, and each step updates a view. */
+const FLASH_STEP_SECONDS = 1 / 30;
 const MAX_HAND_TURNS_PER_SECOND = 2;
 
 export interface RingCycle {
   dotCount: number;
   /** One turn of the ring, in cycles of the base rate. */
   baseCycleCount: number;
-}
-
-export interface Flash {
-  dotIndex: number;
-  /** 1 at the onset, 0 just before the next one. */
-  intensity: number;
 }
 
 /** One turn is the common cycle. If that needs too many dots, each ring turns on its own. */
@@ -41,20 +37,24 @@ export function getToneBlend(frequencyHz: number): number {
   return Math.floor(Math.min(1, Math.max(0, blend)) * BLEND_STEP_COUNT) / BLEND_STEP_COUNT;
 }
 
-/** The dot of a ring's latest onset, and how brightly it still shows. */
-export function getFlash(cycle: RingCycle, basePhase: number, baseRateHz: number): Flash {
+/** The dot of a ring's latest onset. */
+export function getFlashDotIndex(cycle: RingCycle, basePhase: number): number {
   'worklet';
-  const pulsesPerBaseCycle = cycle.dotCount / cycle.baseCycleCount;
-  const pulsePhase = basePhase * pulsesPerBaseCycle;
+  const pulsePhase = (Math.max(0, basePhase) * cycle.dotCount) / cycle.baseCycleCount;
+  return Math.floor(pulsePhase) % cycle.dotCount;
+}
+
+/** 1 at a ring's onset, and 0 just before the next one. */
+export function getFlashIntensity(cycle: RingCycle, basePhase: number, baseRateHz: number): number {
+  'worklet';
   // A negative phase is heard before the first onset, because of the output latency.
-  if (pulsePhase < 0) return { dotIndex: 0, intensity: 0 };
-  const periodFraction = pulsePhase % 1;
-  const secondsSinceOnset = periodFraction / (baseRateHz * pulsesPerBaseCycle);
-  const intensity = Math.exp(-secondsSinceOnset / FLASH_DECAY_SECONDS) * (1 - periodFraction);
-  return {
-    dotIndex: Math.floor(pulsePhase) % cycle.dotCount,
-    intensity: intensity < MIN_VISIBLE_INTENSITY ? 0 : intensity,
-  };
+  if (basePhase < 0) return 0;
+  const frequencyHz = (baseRateHz * cycle.dotCount) / cycle.baseCycleCount;
+  const periodFraction = ((basePhase * cycle.dotCount) / cycle.baseCycleCount) % 1;
+  const stepCount = Math.floor(periodFraction / frequencyHz / FLASH_STEP_SECONDS);
+  const ageSeconds = stepCount * FLASH_STEP_SECONDS;
+  const intensity = Math.exp(-ageSeconds / FLASH_DECAY_SECONDS) * (1 - ageSeconds * frequencyHz);
+  return intensity < MIN_VISIBLE_INTENSITY ? 0 : intensity;
 }
 
 /** The hand fades out between two and three turns per second. */

@@ -1,6 +1,12 @@
 import { getIntervalName } from '../intervals';
 import { getCommonCycle, parseRatio } from '../ratios';
-import { getFlash, getHandOpacity, getRingCycles, getToneBlend } from '../rings';
+import {
+  getFlashDotIndex,
+  getFlashIntensity,
+  getHandOpacity,
+  getRingCycles,
+  getToneBlend,
+} from '../rings';
 
 const createRatios = (...texts) => texts.map((text) => parseRatio(text).value);
 
@@ -49,15 +55,16 @@ describe('rings', () => {
   });
 
   test('the dot of an onset flashes at full intensity', () => {
-    expect(getFlash(cycle, 2 + 4 / 3, 2)).toEqual({ dotIndex: 2, intensity: expect.closeTo(1) });
+    expect(getFlashDotIndex(cycle, 2 + 4 / 3)).toBe(2);
+    expect(getFlashIntensity(cycle, 2 + 4 / 3, 2)).toBeCloseTo(1);
   });
 
   test('a flash has faded before the next onset', () => {
-    expect(getFlash(cycle, 0.66, 2).intensity).toBeLessThan(0.01);
+    expect(getFlashIntensity(cycle, 0.66, 2)).toBeLessThan(0.01);
   });
 
   test('nothing flashes before the first onset is heard', () => {
-    expect(getFlash(cycle, -0.6, 2).intensity).toBe(0);
+    expect(getFlashIntensity(cycle, -0.6, 2)).toBe(0);
   });
 
   test('a ring is steady from exactly 20 Hz', () => {
