@@ -8,7 +8,7 @@ import { useColors } from '@/theme/theme';
 export type TextColor =
   'textPrimary' | 'textSecondary' | 'accentText' | 'onAccent' | 'onPalette' | 'error' | 'success';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: TextColor;
   /** Uses tabular figures, so that a changing number does not jitter. */

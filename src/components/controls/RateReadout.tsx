@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import type { RateReadout as Readout } from '@/domain/music/rates';
 
 import { AppText } from '../AppText';
+import { LiveText } from '../LiveText';
 import { Touchable } from './Touchable';
 
 interface RateReadoutProps extends Readout {
@@ -14,7 +15,7 @@ interface RateReadoutProps extends Readout {
 /** The large figure above a rate control, such as "220 Hz A3". */
 export function RateReadout({ value, unit, note, onPress }: RateReadoutProps) {
   const text = (
-    <AppText variant="display" numberOfLines={1} isNumeric isCompact testID="rate-readout">
+    <LiveText variant="display" numberOfLines={1} isCompact testID="rate-readout">
       {value}
       <AppText color="textSecondary" isCompact style={styles.unit}>{` ${unit}`}</AppText>
       {note !== undefined && (
@@ -22,12 +23,13 @@ export function RateReadout({ value, unit, note, onPress }: RateReadoutProps) {
           {` ${note}`}
         </AppText>
       )}
-    </AppText>
+    </LiveText>
   );
   if (!onPress) return text;
   return (
     <Touchable
       label={`Type the rate, now ${[value, unit, note].join(' ').trim()}`}
+      isPlain
       onPress={onPress}
       style={styles.target}
     >

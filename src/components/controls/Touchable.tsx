@@ -12,7 +12,7 @@ const AnimatedPressable = createAnimatedPressable<{ restingOpacity: number }>(
     'worklet';
     return {
       opacity: metadata.restingOpacity * (1 - PRESSED_OPACITY_DROP * progress),
-      transform: [{ scale: 1 - PRESSED_SCALE_DROP * progress }],
+      transform: progress === 0 ? [] : [{ scale: 1 - PRESSED_SCALE_DROP * progress }],
     };
   },
 );
@@ -25,6 +25,8 @@ export interface TouchableProps {
   /** Checked for a radio or switch; selected for a tab or button. */
   isActive?: boolean;
   isDisabled?: boolean;
+  /** Dims without an animation, which is cheaper for content that changes often. */
+  isPlain?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -46,7 +48,7 @@ export function Touchable(props: TouchableProps) {
     children: props.children,
   };
 
-  if (role === 'button') {
+  if (role === 'button' && !props.isPlain) {
     return (
       <AnimatedPressable
         {...sharedProps}

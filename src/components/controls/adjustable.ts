@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ViewProps } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { NumberRange } from '@/constants/limits';
@@ -45,11 +45,20 @@ export function getAdjustableViewProps(
   };
 }
 
+export interface DraggedValue {
+  displayedValue: SharedValue<number>;
+  isDragging: SharedValue<boolean>;
+  /** Worklets. */
+  startDrag(): void;
+  moveTo(value: number): void;
+  endDrag(): void;
+}
+
 /**
  * Holds a control's value on the UI thread. A drag moves it there at once, through the returned
  * worklets, and reports each change to JavaScript; otherwise it follows the `value` prop.
  */
-export function useDraggedValue(props: AdjustableProps, detents: readonly number[]) {
+export function useDraggedValue(props: AdjustableProps, detents: readonly number[]): DraggedValue {
   const { value, onChange, onGestureStart, onGestureEnd } = props;
   const displayedValue = useSharedValue(value);
   const isDragging = useSharedValue(false);

@@ -40,7 +40,7 @@ function getLabels({ voices, voicing }: Patch) {
 
 export function EditorRings({ size, motion, baseRateHz }: EditorRingsProps) {
   const { patch, rateHz } = useStoreWithEqualityFn(
-    usePatchEditorStore(),
+    usePatchEditorStore().throttled,
     (state) => ({ patch: state.patch, rateHz: baseRateHz ?? selectRateHz(state) }),
     (previous, next) => getDrawingKey(previous) === getDrawingKey(next),
   );

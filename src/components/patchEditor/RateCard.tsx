@@ -1,7 +1,6 @@
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RATE_RANGE_HZ } from '@/constants/limits';
@@ -22,7 +21,6 @@ import { RateSlider } from '../controls/RateSlider';
 import { OctaveChips } from './OctaveChips';
 import { RateCardLayout } from './RateCardLayout';
 import { RateCurveRow } from './RateCurveRow';
-import { useReadableRateHz } from './useReadableRateHz';
 
 const RATE_SUGGESTIONS = ['2', '4', '120 bpm', 'A2', 'A3'];
 const MIN_WIDTH_WITH_GLIDE_ICON = 322;
@@ -51,7 +49,7 @@ export function RateCard() {
 function EditorRateReadout() {
   const dialogs = useDialogs();
   const store = usePatchEditorStore();
-  const rateHz = useReadableRateHz();
+  const rateHz = usePatchEditor(selectRateHz);
 
   function promptForRate() {
     dialogs.prompt({
@@ -101,29 +99,16 @@ function GlideChip({ hasIcon }: { hasIcon: boolean }) {
 }
 
 function EditorRateSlider() {
-  // The slider moves itself during a drag, so it needs no new value until the drag ends.
-  const [dragStartHz, setDragStartHz] = useState<number | null>(null);
-  const rateHz = usePatchEditor((state) => dragStartHz ?? selectRateHz(state));
+  const rateHz = usePatchEditor(selectRateHz);
   const isRecording = usePatchEditor((state) => state.isRecording);
   const { setRate, beginGesture, endGesture } = usePatchEditorStore().getState();
-
-  function startDrag() {
-    beginGesture();
-    setDragStartHz(rateHz);
-  }
-
-  function endDrag() {
-    endGesture();
-    setDragStartHz(null);
-  }
-
   return (
     <RateSlider
       value={rateHz}
       hasDetents={!isRecording}
       onChange={setRate}
-      onGestureStart={startDrag}
-      onGestureEnd={endDrag}
+      onGestureStart={beginGesture}
+      onGestureEnd={endGesture}
     />
   );
 }

@@ -12,7 +12,6 @@ import { useFontScale } from '@/theme/fontScale';
 
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
-import { CaptionRateProvider } from './CaptionRate';
 import { VoiceCaption, type VoiceCaptionProps } from './VoiceCaption';
 import { VoiceStrip } from './VoiceStrip';
 
@@ -50,17 +49,16 @@ export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps
         />
       </View>
       <View style={styles.strips}>
-        <CaptionRateProvider baseRateHz={baseRateHz}>
-          {voiceIds.map((voiceId, index) => (
-            <VoiceStrip
-              key={voiceId}
-              voiceId={voiceId}
-              index={index}
-              isStacked={isStacked}
-              Caption={Caption}
-            />
-          ))}
-        </CaptionRateProvider>
+        {voiceIds.map((voiceId, index) => (
+          <VoiceStrip
+            key={voiceId}
+            voiceId={voiceId}
+            index={index}
+            isStacked={isStacked}
+            Caption={Caption}
+            baseRateHz={baseRateHz}
+          />
+        ))}
       </View>
     </View>
   );

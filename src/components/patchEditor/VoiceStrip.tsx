@@ -26,9 +26,10 @@ interface VoiceStripProps {
   /** Puts the caption on a line of its own, for a narrow container or large text. */
   isStacked: boolean;
   Caption: ComponentType<VoiceCaptionProps>;
+  baseRateHz: number | undefined;
 }
 
-export function VoiceStrip({ voiceId, index, isStacked, Caption }: VoiceStripProps) {
+export function VoiceStrip({ voiceId, index, isStacked, Caption, baseRateHz }: VoiceStripProps) {
   const colors = useColors();
   const styles = useStyles();
   const voice = usePatchEditor(({ patch }) => patch.voices.find(({ id }) => id === voiceId));
@@ -39,7 +40,7 @@ export function VoiceStrip({ voiceId, index, isStacked, Caption }: VoiceStripPro
 
   const color = voice.muted ? colors.textSecondary : getPaletteColor(colors, index);
   const knobProps = { color, onGestureStart: beginGesture, onGestureEnd: endGesture };
-  const caption = <Caption voice={voice} index={index} />;
+  const caption = <Caption voice={voice} index={index} baseRateHz={baseRateHz} />;
 
   return (
     <View testID={`voice-strip-${index + 1}`} style={styles.strip}>
@@ -68,10 +69,10 @@ export function VoiceStrip({ voiceId, index, isStacked, Caption }: VoiceStripPro
         </Touchable>
         <Touchable
           label={`${title} ratio, ${formatRatio(voice)}`}
-          onPress={() => promptForRatio(voice)}
+          onPress={promptForRatio}
           style={[styles.ratio, isStacked && styles.wideRatio]}
         >
-          <AppText variant="heading" numberOfLines={1} isCompact>
+          <AppText variant="heading" isCompact>
             {voice.numerator}
             <AppText variant="heading" color="textSecondary" isCompact>
               {voice.numerator > 9 && voice.denominator > 9 ? '/' : ' / '}
@@ -80,29 +81,25 @@ export function VoiceStrip({ voiceId, index, isStacked, Caption }: VoiceStripPro
           </AppText>
         </Touchable>
         {!isStacked && <View style={styles.caption}>{caption}</View>}
-        <View style={styles.knob}>
-          <LevelKnob
-            {...knobProps}
-            label={`${title} level`}
-            range={VOICE_LEVEL_RANGE_DB}
-            value={voice.levelDb}
-            onChange={(levelDb) => changeVoice({ levelDb })}
-          />
-        </View>
-        <View style={styles.knob}>
-          <PanKnob
-            {...knobProps}
-            label={`${title} pan`}
-            value={voice.pan}
-            onChange={(pan) => changeVoice({ pan })}
-          />
-        </View>
+        <LevelKnob
+          {...knobProps}
+          label={`${title} level`}
+          range={VOICE_LEVEL_RANGE_DB}
+          value={voice.levelDb}
+          onChange={(levelDb) => changeVoice({ levelDb })}
+        />
+        <PanKnob
+          {...knobProps}
+          label={`${title} pan`}
+          value={voice.pan}
+          onChange={(pan) => changeVoice({ pan })}
+        />
         <IconButton
           icon={EllipsisVertical}
           size={18}
           color="textSecondary"
           label={`${title} options`}
-          onPress={() => showMenu(voice)}
+          onPress={showMenu}
           style={styles.menu}
         />
       </View>
@@ -143,12 +140,11 @@ const useStyles = createThemedStyles((colors) => ({
   stackedCaption: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: SPACING.gap,
     paddingHorizontal: SPACING.screen,
     paddingBottom: SPACING.xs,
   },
-  knob: { minWidth: 48 },
   // The target keeps its size and overhangs the card's edge.
   menu: { marginLeft: -2, marginRight: -6 },
 }));

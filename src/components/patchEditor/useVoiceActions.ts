@@ -24,11 +24,16 @@ export function useVoiceActions(voiceId: string, title: string) {
   const store = usePatchEditorStore();
   const { edit } = store.getState();
 
+  // The actions read the voice when they run, so that an edit does not replace them.
+  const getVoice = () => store.getState().patch.voices.find(({ id }) => id === voiceId);
+
   function changeVoice(changes: Partial<Voice>) {
     edit((patch) => updateVoice(patch, voiceId, changes));
   }
 
-  function promptForRatio(voice: Voice) {
+  function promptForRatio() {
+    const voice = getVoice();
+    if (!voice) return;
     dialogs.prompt({
       title: `${title} ratio`,
       icon: Divide,
@@ -74,7 +79,9 @@ export function useVoiceActions(voiceId: string, title: string) {
     });
   }
 
-  function showMenu(voice: Voice) {
+  function showMenu() {
+    const voice = getVoice();
+    if (!voice) return;
     const isLastVoice = store.getState().patch.voices.length === 1;
     const noteText = voice.midiNote === undefined ? 'Auto' : formatNote(voice.midiNote);
     dialogs.showMenu({

@@ -1,6 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useCaptionRateHz } from '@/components/patchEditor/CaptionRate';
 import {
   CaptionLines,
   VoiceCaption,
@@ -27,10 +26,10 @@ function describeOutput(outputMode: OutputMode, frequencyHz: number, note: numbe
 /** A strip's channel and note, as the processor reports them, or why it sends nothing. */
 function MidiVoiceCaption({ voice, index }: VoiceCaptionProps) {
   const outputMode = usePlugin((state) => state.settings.outputMode);
-  const baseRateHz = useCaptionRateHz();
+  const baseRateHz = usePlugin((state) => state.status?.baseRateHz);
   const status = usePlugin(useShallow((state) => state.status?.voices[index]));
-  if (outputMode === 'internal' || !status) {
-    return <VoiceCaption voice={voice} index={index} />;
+  if (outputMode === 'internal' || !status || baseRateHz === undefined) {
+    return <VoiceCaption voice={voice} index={index} baseRateHz={baseRateHz} />;
   }
 
   const title = `Channel ${status.channel}`;
@@ -43,6 +42,5 @@ function MidiVoiceCaption({ voice, index }: VoiceCaptionProps) {
 }
 
 export function PluginVoiceList() {
-  const baseRateHz = usePlugin((state) => state.status?.baseRateHz);
-  return <VoiceList Caption={MidiVoiceCaption} baseRateHz={baseRateHz} />;
+  return <VoiceList Caption={MidiVoiceCaption} />;
 }

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { RATE_RANGE_HZ } from '@/constants/limits';
 import { clamp } from '@/domain/common/math';
@@ -13,10 +13,15 @@ import {
 } from '@/domain/patch/rateCurves';
 import type { Patch, RateCurvePoint } from '@/domain/patch/types';
 
-import { createStoreContext } from '../createStoreContext';
+import { createRequiredContext } from '../createStoreContext';
+import { createThrottledStore, type ReadonlyStore } from '../createThrottledStore';
 import type { PatchDocument, PatchTransport } from './types';
 
 const ASSUMED_SAMPLE_RATE = 48_000;
+/** Faster text cannot be read. */
+const RENDER_INTERVAL_MS = 100;
+/** For the rates of up to 16 voices at once. */
+const CAPTION_INTERVAL_MS = 300;
 
 export interface PatchEditorState extends Pick<
   PatchDocument,
@@ -30,6 +35,8 @@ export interface PatchEditorState extends Pick<
   /** The rate that a glide or rate curve has reached while it plays. */
   liveRateHz: number | null;
   sampleRate: number;
+  /** The number of knobs and sliders that are being dragged. */
+  gestureCount: number;
 
   /** Sets a fixed rate, taking over from a glide or a rate curve. */
   setRate(rateHz: number): void;
@@ -44,7 +51,12 @@ export interface PatchEditorState extends Pick<
   dispose(): void;
 }
 
-export type PatchEditorStore = StoreApi<PatchEditorState>;
+export interface PatchEditorStore extends StoreApi<PatchEditorState> {
+  /** What components render. The engine follows the store itself, without delay. */
+  throttled: ReadonlyStore<PatchEditorState>;
+  /** Follows a moving rate less often still. */
+  captions: ReadonlyStore<PatchEditorState>;
+}
 
 /** The base rate that the editor shows. */
 export function selectRateHz(state: PatchEditorState): number {
@@ -63,6 +75,7 @@ interface Recording {
   previousCurve: RateCurvePoint[] | undefined;
 }
 
+const isDragging = (state: PatchEditorState) => state.gestureCount > 0;
 const getSecondsSince = (timeMs: number) => (Date.now() - timeMs) / 1000;
 
 export function createPatchEditorStore(
@@ -73,7 +86,7 @@ export function createPatchEditorStore(
   let glideTimer: ReturnType<typeof setTimeout> | undefined;
   let recording: Recording | null = null;
 
-  return createStore<PatchEditorState>((set, get) => {
+  const store = createStore<PatchEditorState>((set, get) => {
     function getCurrentRateHz(): number {
       const { glide } = get();
       return glide ? getCurveRateHz(glide, getSecondsSince(glideStartMs)) : selectRateHz(get());
@@ -105,9 +118,18 @@ export function createPatchEditorStore(
       isRecording: false,
       liveRateHz: null,
       sampleRate: ASSUMED_SAMPLE_RATE,
+      gestureCount: 0,
       edit: patchDocument.edit,
-      beginGesture: patchDocument.beginGesture,
-      endGesture: patchDocument.endGesture,
+
+      beginGesture() {
+        patchDocument.beginGesture();
+        set({ gestureCount: get().gestureCount + 1 });
+      },
+
+      endGesture() {
+        patchDocument.endGesture();
+        set({ gestureCount: Math.max(0, get().gestureCount - 1) });
+      },
 
       setRate(requestedRateHz) {
         const rateHz = clamp(requestedRateHz, RATE_RANGE_HZ);
@@ -163,7 +185,9 @@ export function createPatchEditorStore(
         const { glide, patch } = get();
         if (playback) {
           const liveRateHz = glide || patch.rateCurve ? playback.rateHz : null;
-          set({ liveRateHz, sampleRate: playback.sampleRate });
+          const { sampleRate } = playback;
+          if (liveRateHz !== get().liveRateHz || sampleRate !== get().sampleRate)
+            set({ liveRateHz, sampleRate });
           return;
         }
         if (glide) holdCurrentRate();
@@ -178,7 +202,23 @@ export function createPatchEditorStore(
       },
     };
   });
+
+  const throttled = createThrottledStore(store, RENDER_INTERVAL_MS, isDragging);
+  const captions = createThrottledStore(
+    store,
+    CAPTION_INTERVAL_MS,
+    (state) => isDragging(state) || state.liveRateHz !== null,
+  );
+  return { ...store, throttled, captions };
 }
 
-export const [PatchEditorContext, usePatchEditor, usePatchEditorStore] =
-  createStoreContext<PatchEditorState>('PatchEditorStore');
+export const [PatchEditorContext, usePatchEditorStore] =
+  createRequiredContext<PatchEditorStore>('PatchEditorStore');
+
+export function usePatchEditor<Selected>(selector: (state: PatchEditorState) => Selected) {
+  return useStore(usePatchEditorStore().throttled, selector);
+}
+
+export function useCaptionRateHz(): number {
+  return useStore(usePatchEditorStore().captions, selectRateHz);
+}
