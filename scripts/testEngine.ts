@@ -31,7 +31,8 @@ for (const { name, sanitizers, isThreadOnly } of BUILDS) {
     `-B${buildDirectory}`,
     '-DPULSE_ENGINE_BUILD_TESTS=ON',
     `-DPULSE_ENGINE_THREAD_TESTS_ONLY=${isThreadOnly}`,
-    `-DCMAKE_CXX_FLAGS=${COMMON_FLAGS} -fsanitize=${sanitizers}`,
+    // The vptr check needs RTTI, which the engine's objects do not have.
+    `-DCMAKE_CXX_FLAGS=${COMMON_FLAGS} -fsanitize=${sanitizers} -fno-sanitize=vptr`,
   ]);
   runCommand('cmake', ['--build', buildDirectory, '--parallel', jobCount]);
   runCommand(path.join(buildDirectory, 'pulse_engine_tests'), [
