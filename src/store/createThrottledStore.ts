@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
+/** Faster text cannot be read. */
+const DEFAULT_INTERVAL_MS = 100;
+
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
 /**
@@ -8,8 +11,8 @@ export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
  */
 export function createThrottledStore<State>(
   source: ReadonlyStore<State>,
-  intervalMs: number,
   shouldThrottle: (state: State) => boolean,
+  intervalMs = DEFAULT_INTERVAL_MS,
 ): ReadonlyStore<State> {
   const copy = createStore(source.getState);
   let timer: ReturnType<typeof setTimeout> | undefined;

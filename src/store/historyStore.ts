@@ -6,6 +6,8 @@ export interface HistoryState<T> {
   present: T;
   past: T[];
   future: T[];
+  /** The number of gestures that have begun and not ended. */
+  gestureCount: number;
   /** Applies `change` as an undo step. Returning the same object records nothing. */
   edit(change: (present: T) => T): void;
   /** Applies `change` without an undo step. */
@@ -21,31 +23,32 @@ export type HistoryStore<T> = StoreApi<HistoryState<T>>;
 
 /** An immutable value with undo and redo. */
 export function createHistoryStore<T>(initialValue: T): HistoryStore<T> {
-  let activeGestureCount = 0;
   let hasGestureStep = false;
 
   return createStore<HistoryState<T>>((set, get) => ({
     present: initialValue,
     past: [],
     future: [],
+    gestureCount: 0,
 
     edit(change) {
-      const { present, past } = get();
+      const { present, past, gestureCount } = get();
       const next = change(present);
       if (next === present) return;
       const nextPast = hasGestureStep ? past : [...past, present].slice(-MAX_UNDO_STEPS);
-      hasGestureStep = activeGestureCount > 0;
+      hasGestureStep = gestureCount > 0;
       set({ present: next, past: nextPast, future: [] });
     },
     amend(change) {
       set({ present: change(get().present) });
     },
     beginGesture() {
-      activeGestureCount++;
+      set({ gestureCount: get().gestureCount + 1 });
     },
     endGesture() {
-      activeGestureCount = Math.max(0, activeGestureCount - 1);
-      if (activeGestureCount === 0) hasGestureStep = false;
+      const gestureCount = Math.max(0, get().gestureCount - 1);
+      if (gestureCount === 0) hasGestureStep = false;
+      set({ gestureCount });
     },
     undo() {
       const { present, past, future } = get();

@@ -37,11 +37,6 @@ export function SyncedRateCard({ pulsesPerBeat, tempoBpm, onChange }: SyncedRate
     });
   }
 
-  function moveToRate(nextRateHz: number) {
-    const nextValue = getNearestPulsesPerBeat(nextRateHz, tempoBpm);
-    if (nextValue !== pulsesPerBeat) onChange(nextValue);
-  }
-
   return (
     <RateCardLayout
       readout={<RateReadout value={value} unit="per beat" onPress={promptForValue} />}
@@ -58,7 +53,7 @@ export function SyncedRateCard({ pulsesPerBeat, tempoBpm, onChange }: SyncedRate
         value={rateHz}
         valueText={`${value} per beat, ${formatRate(rateHz)}`}
         hasDetents={false}
-        onChange={moveToRate}
+        onChange={(nextRateHz) => onChange(getNearestPulsesPerBeat(nextRateHz, tempoBpm))}
         onStep={(direction) => onChange(stepPulsesPerBeat(pulsesPerBeat, direction))}
         onGestureStart={beginGesture}
         onGestureEnd={endGesture}

@@ -4,19 +4,20 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatPercent } from '@/domain/common/format';
 
+import type { AdjustableProps } from '../controls/adjustable';
 import { Slider } from '../controls/Slider';
 import { Icon } from '../Icon';
 
 const LEVEL_RANGE = { min: 0, max: 1 };
 
-interface MasterFaderProps {
+interface MasterFaderProps extends Pick<AdjustableProps, 'onGestureStart' | 'onGestureEnd'> {
   /** 0–1. */
   level: number;
   onChange(level: number): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function MasterFader({ level, onChange, style }: MasterFaderProps) {
+export function MasterFader({ level, style, ...handlers }: MasterFaderProps) {
   return (
     <View style={[styles.row, style]}>
       <Icon icon={level === 0 ? VolumeX : Volume2} size={18} color="textSecondary" />
@@ -26,7 +27,7 @@ export function MasterFader({ level, onChange, style }: MasterFaderProps) {
         step={0.01}
         value={level}
         valueText={formatPercent(level)}
-        onChange={onChange}
+        {...handlers}
         style={styles.slider}
       />
     </View>

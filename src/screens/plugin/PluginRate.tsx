@@ -14,7 +14,9 @@ export function PluginRateCard() {
     <SyncedRateCard
       pulsesPerBeat={pulsesPerBeat}
       tempoBpm={tempoBpm}
-      onChange={(value) => changeSettings({ pulsesPerBeat: value })}
+      onChange={(value) => {
+        if (value !== pulsesPerBeat) changeSettings({ pulsesPerBeat: value });
+      }}
     />
   );
 }

@@ -8,7 +8,8 @@ import { convertBeatsToSeconds, convertSecondsToBeats } from '@/domain/project/t
 import type { BeatRange, Project } from '@/domain/project/types';
 
 import type { CoreStores } from '../coreStores';
-import { createHistoryStore, type HistoryStore } from '../historyStore';
+import { createThrottledStore, type ReadonlyStore } from '../createThrottledStore';
+import { createHistoryStore, type HistoryState, type HistoryStore } from '../historyStore';
 import type { PlaybackSource } from '../playback/types';
 
 const DEFAULT_LOOP_BEATS = 2 * BEATS_PER_BAR;
@@ -32,6 +33,8 @@ export interface ProjectSession {
   projectId: string;
   sourceId: string;
   history: HistoryStore<Project>;
+  /** What components render. The engine follows `history`, without delay. */
+  throttledHistory: ReadonlyStore<HistoryState<Project>>;
   selection: StoreApi<SelectionState>;
   getProject(): Project;
   getSource(): PlaybackSource;
@@ -149,6 +152,7 @@ export function createProjectSession(
     projectId: project.id,
     sourceId,
     history,
+    throttledHistory: createThrottledStore(history, (state) => state.gestureCount > 0),
     selection,
     getProject,
     getSource,

@@ -8,7 +8,7 @@ export function useProject<Selected>(
   session: ProjectSession,
   selector: (project: Project) => Selected,
 ): Selected {
-  return useStore(session.history, (state) => selector(state.present));
+  return useStore(session.throttledHistory, (state) => selector(state.present));
 }
 
 export function useSelection<Selected>(

@@ -5,6 +5,7 @@ import { setBaseRate } from '@/domain/patch/edits';
 import { getInitialRateHz } from '@/domain/patch/patches';
 import type { Patch } from '@/domain/patch/types';
 
+import { createThrottledStore, type ReadonlyStore } from '../createThrottledStore';
 import type { PlaybackStore } from '../playback/playbackStore';
 import type { PlaybackSource } from '../playback/types';
 
@@ -22,26 +23,31 @@ export interface LearnPlayerState {
   isPlaying: boolean;
   /** The base rate that is heard; it follows a rate curve. */
   rateHz: number;
+  isDraggingRate: boolean;
 
   /** Plays `sound` from its start. */
   play(sound: LearnSound): void;
   toggle(sound: LearnSound): void;
   /** Plays the current sound at a fixed rate, in place of its own rate or curve. */
   setRate(rateHz: number): void;
+  setIsDraggingRate(isDraggingRate: boolean): void;
   /** Gives the current sound to the transport's play button. */
   cue(): void;
   /** Follows playback until the returned function is called, which also stops the sound. */
   connect(): () => void;
 }
 
-export type LearnPlayer = StoreApi<LearnPlayerState>;
+export interface LearnPlayer extends StoreApi<LearnPlayerState> {
+  /** For the components that render the rate. */
+  throttled: ReadonlyStore<LearnPlayerState>;
+}
 
 /** The sounds of one Learn screen. They share one playback source, so one replaces another. */
 export function createLearnPlayer(playback: PlaybackStore, initialSound: LearnSound): LearnPlayer {
   const sourceId = `learn:${createId()}`;
   const { play, stop, update, cue, release, clock } = playback.getState();
 
-  return createStore<LearnPlayerState>((set, get) => {
+  const store = createStore<LearnPlayerState>((set, get) => {
     function getSource(): PlaybackSource {
       const { title, subtitle, patch } = get().sound;
       return { id: sourceId, title, subtitle, content: { kind: 'patch', patch } };
@@ -57,6 +63,7 @@ export function createLearnPlayer(playback: PlaybackStore, initialSound: LearnSo
       sound: initialSound,
       isPlaying: false,
       rateHz: getInitialRateHz(initialSound.patch),
+      isDraggingRate: false,
 
       play(sound) {
         selectSound(sound);
@@ -74,6 +81,7 @@ export function createLearnPlayer(playback: PlaybackStore, initialSound: LearnSo
         if (isPlaying || hasFailed) update(getSource());
         else void play(getSource(), 0);
       },
+      setIsDraggingRate: (isDraggingRate) => set({ isDraggingRate }),
       cue: () => cue(getSource()),
       connect() {
         const unsubscribeFromPlayback = playback.subscribe(({ playingSource }) => {
@@ -93,6 +101,8 @@ export function createLearnPlayer(playback: PlaybackStore, initialSound: LearnSo
       },
     };
   });
+
+  return { ...store, throttled: createThrottledStore(store, (state) => state.isDraggingRate) };
 }
 
 export function isPlayingPatch(state: LearnPlayerState, patch: Patch): boolean {

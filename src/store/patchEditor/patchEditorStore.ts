@@ -18,8 +18,6 @@ import { createThrottledStore, type ReadonlyStore } from '../createThrottledStor
 import type { PatchDocument, PatchTransport } from './types';
 
 const ASSUMED_SAMPLE_RATE = 48_000;
-/** Faster text cannot be read. */
-const RENDER_INTERVAL_MS = 100;
 /** For the rates of up to 16 voices at once. */
 const CAPTION_INTERVAL_MS = 300;
 
@@ -76,6 +74,7 @@ interface Recording {
 }
 
 const isDragging = (state: PatchEditorState) => state.gestureCount > 0;
+const canRateMove = (state: PatchEditorState) => isDragging(state) || state.liveRateHz !== null;
 const getSecondsSince = (timeMs: number) => (Date.now() - timeMs) / 1000;
 
 export function createPatchEditorStore(
@@ -203,12 +202,8 @@ export function createPatchEditorStore(
     };
   });
 
-  const throttled = createThrottledStore(store, RENDER_INTERVAL_MS, isDragging);
-  const captions = createThrottledStore(
-    store,
-    CAPTION_INTERVAL_MS,
-    (state) => isDragging(state) || state.liveRateHz !== null,
-  );
+  const throttled = createThrottledStore(store, isDragging);
+  const captions = createThrottledStore(store, canRateMove, CAPTION_INTERVAL_MS);
   return { ...store, throttled, captions };
 }
 

@@ -13,7 +13,7 @@ const MAX_LABELED_VOICE_COUNT = 4;
 export function PlayerRings({ player, size }: { player: LearnPlayer; size: number }) {
   const sourceId = useStore(player, (state) => state.sourceId);
   const voices = useStore(player, (state) => state.sound.patch.voices);
-  const rateHz = useStore(player, (state) => state.rateHz);
+  const rateHz = useStore(player.throttled, (state) => state.rateHz);
   const motion = usePatchMotion(useIsFocused() ? sourceId : null);
   const hasLabel = voices.length > 1 && voices.length <= MAX_LABELED_VOICE_COUNT;
   const title = (hasLabel && formatProportion(voices)) || undefined;

@@ -50,8 +50,8 @@ export function ExampleMonitor({ player, containerSize, isBesideLesson }: Exampl
 
 function RateControl({ player, hasTitle }: { player: LearnPlayer; hasTitle: boolean }) {
   const title = useStore(player, (state) => state.sound.title);
-  const rateHz = useStore(player, (state) => state.rateHz);
-  const setRate = useStore(player, (state) => state.setRate);
+  const rateHz = useStore(player.throttled, (state) => state.rateHz);
+  const { setRate, setIsDraggingRate } = player.getState();
   return (
     <>
       {hasTitle && (
@@ -60,7 +60,13 @@ function RateControl({ player, hasTitle }: { player: LearnPlayer; hasTitle: bool
         </AppText>
       )}
       <RateReadout {...getRateReadout(rateHz)} />
-      <RateSlider label="Example rate" value={rateHz} onChange={setRate} />
+      <RateSlider
+        label="Example rate"
+        value={rateHz}
+        onChange={setRate}
+        onGestureStart={() => setIsDraggingRate(true)}
+        onGestureEnd={() => setIsDraggingRate(false)}
+      />
     </>
   );
 }

@@ -9,7 +9,7 @@ function createEditor({ canPlay = true } = {}) {
   const history = createHistoryStore(createDefaultPatch());
   const transport = { ensurePlaying: async () => canPlay, restart: jest.fn() };
   const store = createPatchEditorStore(createPatchDocument(history), transport);
-  return { ...store.getState(), getState: store.getState, history };
+  return { ...store.getState(), getState: store.getState, history, store };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -84,5 +84,24 @@ describe('a recording', () => {
     await startRecording();
     expect(stopRecording()).toBe(false);
     expect(getState().patch.rateCurve).toBe(rateCurve);
+  });
+});
+
+describe('a drag', () => {
+  test('changes the patch at once, and what is rendered later', () => {
+    const { beginGesture, setRate, store } = createEditor();
+    beginGesture();
+    setRate(5);
+    expect(store.getState().patch.baseRateHz).toBe(5);
+    expect(store.throttled.getState().patch.baseRateHz).toBe(2);
+  });
+
+  test('shows its last value as soon as it ends', () => {
+    const { beginGesture, setRate, endGesture, store } = createEditor();
+    beginGesture();
+    setRate(5);
+    endGesture();
+    expect(store.throttled.getState().patch.baseRateHz).toBe(5);
+    expect(store.captions.getState().patch.baseRateHz).toBe(5);
   });
 });
