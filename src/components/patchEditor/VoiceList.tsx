@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentType } from 'react';
+import { type ComponentType, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -16,6 +16,8 @@ import { VoiceCaption, type VoiceCaptionProps } from './VoiceCaption';
 import { VoiceStrip } from './VoiceStrip';
 
 const MIN_ONE_LINE_STRIP_WIDTH = 332;
+/** These mount with the screen. The others, which start out of view, follow after its first frame. */
+const INITIAL_STRIP_COUNT = 6;
 
 interface VoiceListProps {
   /** Replaces each strip's interval name and rate; the plug-in shows its MIDI channel. */
@@ -29,6 +31,7 @@ export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps
   const edit = usePatchEditor((state) => state.edit);
   const [{ width }, onLayout] = useContainerSize();
   const fontScale = useFontScale();
+  const stripCount = useDeferredValue(MAX_VOICE_COUNT, INITIAL_STRIP_COUNT);
   const isStacked = width > 0 && width / fontScale < MIN_ONE_LINE_STRIP_WIDTH;
 
   return (
@@ -49,7 +52,7 @@ export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps
         />
       </View>
       <View style={styles.strips}>
-        {voiceIds.map((voiceId, index) => (
+        {voiceIds.slice(0, stripCount).map((voiceId, index) => (
           <VoiceStrip
             key={voiceId}
             voiceId={voiceId}
