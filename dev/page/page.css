@@ -22,12 +22,12 @@ body {
 /*
  * A phone moves a view without redrawing it. Chromium does so only for an element with a current
  * transform animation: with `will-change` alone it still rebuilds its layer list at every frame.
- * This animation stays at its start, so the element keeps the transform that the app sets.
+ * This animation is paused before its start, so the element keeps the transform that the app sets.
  */
 [data-testid='timeline-tile'],
 [data-testid='playhead'],
 [data-testid='clip-drag-preview'] {
-  animation: composited-transform 1s infinite paused;
+  animation: composited-transform 1s 1s paused;
 }
 
 @keyframes composited-transform {
