@@ -29,7 +29,6 @@ export function RateReadout({ value, unit, note, onPress }: RateReadoutProps) {
   return (
     <Touchable
       label={`Type the rate, now ${[value, unit, note].join(' ').trim()}`}
-      isPlain
       onPress={onPress}
       style={styles.target}
     >

@@ -25,8 +25,6 @@ export interface TouchableProps {
   /** Checked for a radio or switch; selected for a tab or button. */
   isActive?: boolean;
   isDisabled?: boolean;
-  /** Dims without an animation, which is cheaper for content that changes often. */
-  isPlain?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -48,7 +46,7 @@ export function Touchable(props: TouchableProps) {
     children: props.children,
   };
 
-  if (role === 'button' && !props.isPlain) {
+  if (role === 'button') {
     return (
       <AnimatedPressable
         {...sharedProps}

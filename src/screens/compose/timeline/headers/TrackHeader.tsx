@@ -130,7 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
   name: { flex: 1 },
   row: { position: 'absolute', flexDirection: 'row' },
   narrowKnobs: { top: NAME_HEIGHT, left: CONTROLS_LEFT },
-  wideKnobs: { right: 6, gap: 2 },
+  wideKnobs: { right: 4 },
   switches: { left: CONTROLS_LEFT },
   target: {
     width: MIN_TOUCH_SIZE,
