@@ -5,8 +5,8 @@ import { invokeMethod } from './methodCall';
 import { WasmEngine } from './WasmEngine';
 
 const BLOCK_FRAME_COUNT = 128;
-/** About 20 ms at 48 kHz; the app polls the clock far less often. */
-const CLOCK_INTERVAL_BLOCK_COUNT = 8;
+/** About 40 ms at 48 kHz; the app polls the clock less often. */
+const CLOCK_INTERVAL_BLOCK_COUNT = 16;
 
 /** Runs the engine on the browser's audio thread and posts its clock to the page. */
 class EngineProcessor extends AudioWorkletProcessor {
