@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { serializeProjectFile } from '@/export/projectFile';
 
@@ -11,7 +11,7 @@ const CLIP = 'Single voice, Track 1, bar 1, beat 1, 8 beats';
 
 async function performAction(label, actionName) {
   const element = await screen.findByLabelText(label);
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  await act(async () => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
   layOutContainers();
 }
 
