@@ -1,4 +1,5 @@
 import { type Pointer, WasmInstance } from './WasmInstance';
+import { WasmSampleBuffer } from './WasmSampleBuffer';
 
 /** PULSE_CLOCK_VALUE_COUNT of pulse_engine.h. */
 const CLOCK_VALUE_COUNT = 30;
@@ -36,11 +37,15 @@ interface EngineExports {
 export class WasmEngine {
   private readonly wasm: WasmInstance<EngineExports>;
   private readonly engine: Pointer;
+  private readonly leftBuffer: WasmSampleBuffer;
+  private readonly rightBuffer: WasmSampleBuffer;
 
   constructor(module: WebAssembly.Module, sampleRate: number) {
     this.wasm = new WasmInstance(module);
     this.engine = this.wasm.exports.pulse_engine_create(sampleRate);
     if (this.engine === 0) throw new Error(`sampleRate ${sampleRate} is not supported.`);
+    this.leftBuffer = new WasmSampleBuffer(this.wasm);
+    this.rightBuffer = new WasmSampleBuffer(this.wasm);
   }
 
   setSampleRate(sampleRate: number): void {
@@ -84,11 +89,10 @@ export class WasmEngine {
   /** Renders one block into `left` and `right`, which have the same length. */
   process(left: Float32Array, right: Float32Array, timeSeconds: number): void {
     const { wasm, engine } = this;
-    wasm.withAllocation(left.byteLength + right.byteLength, (leftData) => {
-      const rightData = leftData + left.byteLength;
-      wasm.exports.pulse_engine_process(engine, leftData, rightData, 1, left.length, timeSeconds);
-      left.set(wasm.getFloats(leftData, left.length));
-      right.set(wasm.getFloats(rightData, right.length));
-    });
+    const leftData = this.leftBuffer.resize(left.length);
+    const rightData = this.rightBuffer.resize(right.length);
+    wasm.exports.pulse_engine_process(engine, leftData, rightData, 1, left.length, timeSeconds);
+    left.set(this.leftBuffer.getSamples());
+    right.set(this.rightBuffer.getSamples());
   }
 }
