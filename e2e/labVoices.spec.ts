@@ -73,7 +73,7 @@ test.describe('a knob among 16 voices', () => {
 
   test.beforeEach(async ({ lab }) => {
     await lab.addVoicesUpTo(16);
-    await lab.getSlider(KNOB_NAME).evaluate((knob) => knob.scrollIntoView({ block: 'center' }));
+    await lab.scrollToVoice(9);
   });
 
   test('a tap changes nothing', async ({ lab, touch }) => {
@@ -133,6 +133,36 @@ test.describe('a knob among 16 voices', () => {
 
     expect(components.length).toBeGreaterThan(0);
     expect(components.filter(({ testIds }) => !testIds.includes('voice-strip-9'))).toEqual([]);
+  });
+});
+
+test.describe('a list of 16 voices', () => {
+  test.beforeEach(({ lab }) => lab.addVoicesUpTo(16));
+
+  test('mounts only the strips near the viewport', async ({ lab }) => {
+    await lab.scrollToVoice(16);
+
+    await expect(lab.getSlider('Voice 1 level')).toHaveCount(0);
+    await expect(lab.getSlider('Voice 10 level')).toHaveCount(1);
+  });
+
+  test('shows an edit again after its strip was out of view', async ({ lab, touch }) => {
+    await lab.scrollToVoice(16);
+    await touch.drag({ from: lab.getSlider('Voice 16 level'), by: { y: 200 } });
+    await lab.scrollToVoice(1);
+
+    await lab.scrollToVoice(16);
+
+    await expect(lab.getSlider('Voice 16 level')).toHaveAttribute('aria-valuetext', '−60 dB');
+  });
+
+  test('keeps the strips in view after a visit to another tab', async ({ lab }) => {
+    await lab.scrollToVoice(12);
+
+    await lab.openTab('Settings');
+    await lab.openTab('Lab');
+
+    await expect(lab.getSlider('Voice 12 level')).toBeInViewport();
   });
 });
 

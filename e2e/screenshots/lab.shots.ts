@@ -22,7 +22,7 @@ test('playing', async ({ page, lab, saveScreenshot }) => {
 
 test('16 voices', async ({ page, lab, saveScreenshot }) => {
   await lab.addVoicesUpTo(16);
-  await page.getByTestId('voice-strip-9').scrollIntoViewIfNeeded();
+  await lab.scrollToVoice(9);
   await saveScreenshot('lab-16-strips');
 
   await page.getByRole('img', { name: 'Pulse rings' }).scrollIntoViewIfNeeded();

@@ -105,6 +105,13 @@ export class LabPage {
     }
   }
 
+  /** Centers a strip, and waits for its controls to mount. */
+  async scrollToVoice(voiceNumber: number): Promise<void> {
+    const strip = this.strips.nth(voiceNumber - 1);
+    await strip.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await expect(this.getSlider(`Voice ${voiceNumber} level`)).toBeInViewport();
+  }
+
   async loadPreset(name: string, group?: string): Promise<void> {
     await this.tapButton('Presets');
     if (group) await this.selectOption(group);

@@ -1,18 +1,17 @@
 import { createStore, type StoreApi } from 'zustand';
 
 /** Faster text cannot be read. */
-const DEFAULT_INTERVAL_MS = 100;
+const UPDATE_INTERVAL_MS = 100;
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
 /**
  * Returns a copy of `source` for React to render. It follows each change at once, except that it
- * follows every `intervalMs` while `shouldThrottle` holds, so that a drag causes no render per frame.
+ * follows at intervals while `shouldThrottle` holds, so that a drag causes no render per frame.
  */
 export function createThrottledStore<State>(
   source: ReadonlyStore<State>,
   shouldThrottle: (state: State) => boolean,
-  intervalMs = DEFAULT_INTERVAL_MS,
 ): ReadonlyStore<State> {
   const copy = createStore(source.getState);
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -24,7 +23,7 @@ export function createThrottledStore<State>(
   }
 
   source.subscribe((state) => {
-    if (shouldThrottle(state)) timer ??= setTimeout(updateCopy, intervalMs);
+    if (shouldThrottle(state)) timer ??= setTimeout(updateCopy, UPDATE_INTERVAL_MS);
     else updateCopy();
   });
   return copy;

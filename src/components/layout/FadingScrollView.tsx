@@ -1,12 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { createStore } from 'zustand';
 
 import { SPACING } from '@/constants/tokens';
 import { addAlpha, useColors } from '@/theme/theme';
 
+import { ScrollViewportContext } from './scrollViewport';
+
 const FADE_HEIGHT = SPACING.screen;
+const SCROLL_EVENT_INTERVAL_MS = 32;
 
 interface FadingScrollViewProps {
   contentStyle?: StyleProp<ViewStyle>;
@@ -16,13 +20,24 @@ interface FadingScrollViewProps {
 /** A column of cards that fades into the background at its lower edge, and that a knob's drag does not scroll. */
 export function FadingScrollView({ contentStyle, children }: FadingScrollViewProps) {
   const { background } = useColors();
+  const contentRef = useRef<View>(null);
+  const [position] = useState(() =>
+    createStore(() => ({ offsetY: 0, viewportHeight: 0, contentHeight: 0 })),
+  );
   return (
     <View style={styles.container}>
       <ScrollView
-        contentContainerStyle={[styles.content, contentStyle]}
+        onLayout={({ nativeEvent }) =>
+          position.setState({ viewportHeight: nativeEvent.layout.height })
+        }
+        onContentSizeChange={(_width, contentHeight) => position.setState({ contentHeight })}
+        onScroll={({ nativeEvent }) => position.setState({ offsetY: nativeEvent.contentOffset.y })}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         showsVerticalScrollIndicator={false}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+          <ScrollViewportContext value={{ contentRef, position }}>{children}</ScrollViewportContext>
+        </View>
       </ScrollView>
       <LinearGradient colors={[addAlpha(background, 0), background]} style={styles.fade} />
     </View>

@@ -2,7 +2,7 @@ import { getIntervalName } from '@/domain/music/intervals';
 import { formatVoiceFrequency, isTooHighToHear } from '@/domain/music/rates';
 import { getRatioValue } from '@/domain/music/ratios';
 import type { Voice } from '@/domain/patch/types';
-import { useCaptionRateHz, usePatchEditor } from '@/store/patchEditor/patchEditorStore';
+import { selectRateHz, usePatchEditor } from '@/store/patchEditor/patchEditorStore';
 import { useFontScale } from '@/theme/fontScale';
 
 import { AppText } from '../AppText';
@@ -44,7 +44,7 @@ export function CaptionLines({ title, detail, isWarning }: CaptionLinesProps) {
 
 /** A strip's interval name, and its pulse rate or note. */
 export function VoiceCaption({ voice, baseRateHz }: VoiceCaptionProps) {
-  const editorRateHz = useCaptionRateHz();
+  const editorRateHz = usePatchEditor(selectRateHz);
   const frequencyHz = (baseRateHz ?? editorRateHz) * getRatioValue(voice);
   const sampleRate = usePatchEditor((state) => state.sampleRate);
   const title = getIntervalName(voice);

@@ -1,23 +1,26 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ComponentType, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { MAX_VOICE_COUNT } from '@/constants/limits';
-import { SPACING } from '@/constants/tokens';
+import { RADIUS, SPACING } from '@/constants/tokens';
 import { addVoice } from '@/domain/patch/edits';
 import { useContainerSize } from '@/hooks/useContainerSize';
 import { usePatchEditor } from '@/store/patchEditor/patchEditorStore';
 import { useFontScale } from '@/theme/fontScale';
+import { createThemedStyles } from '@/theme/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
+import { VirtualizedRow } from '../layout/VirtualizedRow';
 import { VoiceCaption, type VoiceCaptionProps } from './VoiceCaption';
 import { VoiceStrip } from './VoiceStrip';
 
 const MIN_ONE_LINE_STRIP_WIDTH = 332;
-/** These mount with the screen. The others, which start out of view, follow after its first frame. */
-const INITIAL_STRIP_COUNT = 6;
+const ONE_LINE_STRIP_HEIGHT = 68;
+/** A list of up to this many strips is mounted whole, and a longer one starts with this many. */
+const SHORT_LIST_LENGTH = 6;
 
 interface VoiceListProps {
   /** Replaces each strip's interval name and rate; the plug-in shows its MIDI channel. */
@@ -27,11 +30,11 @@ interface VoiceListProps {
 }
 
 export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps) {
+  const styles = useStyles();
   const voiceIds = usePatchEditor(useShallow(({ patch }) => patch.voices.map(({ id }) => id)));
   const edit = usePatchEditor((state) => state.edit);
   const [{ width }, onLayout] = useContainerSize();
   const fontScale = useFontScale();
-  const stripCount = useDeferredValue(MAX_VOICE_COUNT, INITIAL_STRIP_COUNT);
   const isStacked = width > 0 && width / fontScale < MIN_ONE_LINE_STRIP_WIDTH;
 
   return (
@@ -52,22 +55,30 @@ export function VoiceList({ Caption = VoiceCaption, baseRateHz }: VoiceListProps
         />
       </View>
       <View style={styles.strips}>
-        {voiceIds.slice(0, stripCount).map((voiceId, index) => (
-          <VoiceStrip
+        {voiceIds.map((voiceId, index) => (
+          <VirtualizedRow
             key={voiceId}
-            voiceId={voiceId}
-            index={index}
-            isStacked={isStacked}
-            Caption={Caption}
-            baseRateHz={baseRateHz}
-          />
+            testID={`voice-strip-${index + 1}`}
+            isEnabled={voiceIds.length > SHORT_LIST_LENGTH}
+            isInitiallyMounted={index < SHORT_LIST_LENGTH}
+            estimatedHeight={ONE_LINE_STRIP_HEIGHT}
+            style={styles.card}
+          >
+            <VoiceStrip
+              voiceId={voiceId}
+              index={index}
+              isStacked={isStacked}
+              Caption={Caption}
+              baseRateHz={baseRateHz}
+            />
+          </VirtualizedRow>
         ))}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -77,4 +88,5 @@ const styles = StyleSheet.create({
   },
   count: { lineHeight: 22 },
   strips: { gap: SPACING.gap },
-});
+  card: { borderRadius: RADIUS.card, backgroundColor: colors.surface, paddingVertical: 5 },
+}));

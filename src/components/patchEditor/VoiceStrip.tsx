@@ -43,7 +43,7 @@ export function VoiceStrip({ voiceId, index, isStacked, Caption, baseRateHz }: V
   const caption = <Caption voice={voice} index={index} baseRateHz={baseRateHz} />;
 
   return (
-    <View testID={`voice-strip-${index + 1}`} style={styles.strip}>
+    <>
       <View style={styles.row}>
         <Touchable
           role="switch"
@@ -104,12 +104,11 @@ export function VoiceStrip({ voiceId, index, isStacked, Caption, baseRateHz }: V
         />
       </View>
       {isStacked && <View style={styles.stackedCaption}>{caption}</View>}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { paddingVertical: 5, borderRadius: RADIUS.card, backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center' },
   badgeTarget: {
     width: MIN_TOUCH_SIZE + 2,

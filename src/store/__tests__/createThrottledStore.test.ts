@@ -4,7 +4,7 @@ import { createThrottledStore } from '../createThrottledStore';
 
 function createStores() {
   const source = createStore(() => ({ value: 0, isDragging: false }));
-  const copy = createThrottledStore(source, (state) => state.isDragging, 100);
+  const copy = createThrottledStore(source, (state) => state.isDragging);
   return { source, copy };
 }
 

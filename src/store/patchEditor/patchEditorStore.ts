@@ -18,8 +18,6 @@ import { createThrottledStore, type ReadonlyStore } from '../createThrottledStor
 import type { PatchDocument, PatchTransport } from './types';
 
 const ASSUMED_SAMPLE_RATE = 48_000;
-/** For the rates of up to 16 voices at once. */
-const CAPTION_INTERVAL_MS = 300;
 
 export interface PatchEditorState extends Pick<
   PatchDocument,
@@ -52,8 +50,6 @@ export interface PatchEditorState extends Pick<
 export interface PatchEditorStore extends StoreApi<PatchEditorState> {
   /** What components render. The engine follows the store itself, without delay. */
   throttled: ReadonlyStore<PatchEditorState>;
-  /** Follows a moving rate less often still. */
-  captions: ReadonlyStore<PatchEditorState>;
 }
 
 /** The base rate that the editor shows. */
@@ -73,8 +69,6 @@ interface Recording {
   previousCurve: RateCurvePoint[] | undefined;
 }
 
-const isDragging = (state: PatchEditorState) => state.gestureCount > 0;
-const canRateMove = (state: PatchEditorState) => isDragging(state) || state.liveRateHz !== null;
 const getSecondsSince = (timeMs: number) => (Date.now() - timeMs) / 1000;
 
 export function createPatchEditorStore(
@@ -202,9 +196,7 @@ export function createPatchEditorStore(
     };
   });
 
-  const throttled = createThrottledStore(store, isDragging);
-  const captions = createThrottledStore(store, canRateMove, CAPTION_INTERVAL_MS);
-  return { ...store, throttled, captions };
+  return { ...store, throttled: createThrottledStore(store, (state) => state.gestureCount > 0) };
 }
 
 export const [PatchEditorContext, usePatchEditorStore] =
@@ -212,8 +204,4 @@ export const [PatchEditorContext, usePatchEditorStore] =
 
 export function usePatchEditor<Selected>(selector: (state: PatchEditorState) => Selected) {
   return useStore(usePatchEditorStore().throttled, selector);
-}
-
-export function useCaptionRateHz(): number {
-  return useStore(usePatchEditorStore().captions, selectRateHz);
 }
