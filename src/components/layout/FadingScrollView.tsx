@@ -10,7 +10,9 @@ import { addAlpha, useColors } from '@/theme/theme';
 import { ScrollViewportContext } from './scrollViewport';
 
 const FADE_HEIGHT = SPACING.screen;
-const SCROLL_EVENT_INTERVAL_MS = 32;
+const SCROLL_EVENT_INTERVAL_MS = 16;
+/** Each report makes every `VirtualizedRow` measure itself. */
+const MIN_REPORTED_SCROLL_DISTANCE = 48;
 
 interface FadingScrollViewProps {
   contentStyle?: StyleProp<ViewStyle>;
@@ -24,6 +26,12 @@ export function FadingScrollView({ contentStyle, children }: FadingScrollViewPro
   const [position] = useState(() =>
     createStore(() => ({ offsetY: 0, viewportHeight: 0, contentHeight: 0 })),
   );
+
+  function reportOffset(offsetY: number) {
+    const distance = Math.abs(offsetY - position.getState().offsetY);
+    if (distance >= MIN_REPORTED_SCROLL_DISTANCE) position.setState({ offsetY });
+  }
+
   return (
     <View style={styles.container}>
       <ScrollView
@@ -31,7 +39,7 @@ export function FadingScrollView({ contentStyle, children }: FadingScrollViewPro
           position.setState({ viewportHeight: nativeEvent.layout.height })
         }
         onContentSizeChange={(_width, contentHeight) => position.setState({ contentHeight })}
-        onScroll={({ nativeEvent }) => position.setState({ offsetY: nativeEvent.contentOffset.y })}
+        onScroll={({ nativeEvent }) => reportOffset(nativeEvent.contentOffset.y)}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         showsVerticalScrollIndicator={false}
       >

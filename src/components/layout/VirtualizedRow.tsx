@@ -3,7 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useScrollViewport } from './scrollViewport';
 
-/** More than a row at the largest text size, so that a screen reader always finds the next one. */
+/** Covers the delay of a mount during a scroll, and gives a screen reader a next row to move to. */
 const MOUNT_DISTANCE = 200;
 
 interface VirtualizedRowProps {
