@@ -1,5 +1,5 @@
 import { buildProject, buildRatePoints } from '../test/compose/projects';
-import { expect, getPointIn, measurePitchHz, recordRenders } from './support';
+import { expect, getPointIn, measurePitchHz, recordRenders, waitUntilAtRest } from './support';
 import { buildNamedClip, test } from './support/composeFixtures';
 
 const LANE_HEIGHT = 116;
@@ -238,11 +238,10 @@ test('a drag on a header scrolls the tracks and opens no menu', async ({
 }) => {
   for (let count = 0; count < 6; count++) await compose.tapButton('Add track');
   await expect(compose.getSwitch('Mute Track 1')).not.toBeInViewport();
+  const header = compose.getButton('Track 5 options');
+  await waitUntilAtRest(header);
 
-  await touch.drag({
-    from: await getPointIn(compose.getButton('Track 5 options'), 0.4, 0.1),
-    by: { y: 520 },
-  });
+  await touch.drag({ from: await getPointIn(header, 0.4, 0.1), by: { y: 520 } });
 
   await expect(compose.getSwitch('Mute Track 1')).toBeInViewport();
   await expect(page.getByRole('dialog')).toHaveCount(0);

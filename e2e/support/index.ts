@@ -9,4 +9,4 @@ export { emulateFontScale } from './fontScale';
 export { MAJOR_RATIOS } from './LabPage';
 export { recordRenders } from './renderCounter';
 export { causeRenderingError, RENDERING_ERROR_PATTERN } from './renderingError';
-export { getPointIn, type Point, type Touch } from './touch';
+export { getPointIn, type Point, type Touch, waitUntilAtRest } from './touch';
