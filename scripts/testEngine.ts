@@ -31,8 +31,7 @@ for (const { name, sanitizers, isThreadOnly } of BUILDS) {
     `-B${buildDirectory}`,
     '-DPULSE_ENGINE_BUILD_TESTS=ON',
     `-DPULSE_ENGINE_THREAD_TESTS_ONLY=${isThreadOnly}`,
-    // The vptr check needs RTTI, which the engine's objects do not have.
-    `-DCMAKE_CXX_FLAGS=${COMMON_FLAGS} -fsanitize=${sanitizers} -fno-sanitize=vptr`,
+    `-DCMAKE_CXX_FLAGS=${COMMON_FLAGS} -fsanitize=${sanitizers}`,
   ]);
   runCommand('cmake', ['--build', buildDirectory, '--parallel', jobCount]);
   runCommand(path.join(buildDirectory, 'pulse_engine_tests'), [
