@@ -12,6 +12,7 @@ const AnimatedPressable = createAnimatedPressable<{ restingOpacity: number }>(
     'worklet';
     return {
       opacity: metadata.restingOpacity * (1 - PRESSED_OPACITY_DROP * progress),
+      // Even a scale of 1 adds work to every frame of the preview's compositor.
       transform: progress === 0 ? [] : [{ scale: 1 - PRESSED_SCALE_DROP * progress }],
     };
   },

@@ -44,8 +44,8 @@ export function CaptionLines({ title, detail, isWarning }: CaptionLinesProps) {
 
 /** A strip's interval name, and its pulse rate or note. */
 export function VoiceCaption({ voice, baseRateHz }: VoiceCaptionProps) {
-  const editorRateHz = usePatchEditor(selectRateHz);
-  const frequencyHz = (baseRateHz ?? editorRateHz) * getRatioValue(voice);
+  const rateHz = usePatchEditor((state) => baseRateHz ?? selectRateHz(state));
+  const frequencyHz = rateHz * getRatioValue(voice);
   const sampleRate = usePatchEditor((state) => state.sampleRate);
   const title = getIntervalName(voice);
   if (voice.muted) return <CaptionLines title={title} detail="Muted" />;

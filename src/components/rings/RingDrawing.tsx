@@ -31,8 +31,9 @@ export function RingDrawing({ rings, size, hasPolygons }: RingDrawingProps) {
 /** The shapes inherit `strokeOpacity`. For a group with `opacity`, Android allocates a bitmap. */
 function RingShape(props: Ring & { hasPolygon: boolean }) {
   const { radius, dotRadius, dotCount, color, toneBlend, isMuted, hasPolygon } = props;
-  const toneOpacity = (isMuted ? MUTED_OPACITY : 1) * toneBlend;
-  const pulseOpacity = (isMuted ? MUTED_OPACITY : 1) * (1 - toneBlend);
+  const opacity = isMuted ? MUTED_OPACITY : 1;
+  const toneOpacity = opacity * toneBlend;
+  const pulseOpacity = opacity * (1 - toneBlend);
   const shape = { radius, dotRadius, color };
   return (
     <>

@@ -37,10 +37,16 @@ export function getToneBlend(frequencyHz: number): number {
   return Math.floor(Math.min(1, Math.max(0, blend)) * BLEND_STEP_COUNT) / BLEND_STEP_COUNT;
 }
 
+/** Converts a phase or a rate from cycles of the base rate to the ring's pulses. */
+function convertToPulses({ dotCount, baseCycleCount }: RingCycle, baseValue: number): number {
+  'worklet';
+  return (baseValue * dotCount) / baseCycleCount;
+}
+
 /** The dot of a ring's latest onset. */
 export function getFlashDotIndex(cycle: RingCycle, basePhase: number): number {
   'worklet';
-  const pulsePhase = (Math.max(0, basePhase) * cycle.dotCount) / cycle.baseCycleCount;
+  const pulsePhase = convertToPulses(cycle, Math.max(0, basePhase));
   return Math.floor(pulsePhase) % cycle.dotCount;
 }
 
@@ -49,8 +55,8 @@ export function getFlashIntensity(cycle: RingCycle, basePhase: number, baseRateH
   'worklet';
   // A negative phase is heard before the first onset, because of the output latency.
   if (basePhase < 0) return 0;
-  const frequencyHz = (baseRateHz * cycle.dotCount) / cycle.baseCycleCount;
-  const periodFraction = ((basePhase * cycle.dotCount) / cycle.baseCycleCount) % 1;
+  const frequencyHz = convertToPulses(cycle, baseRateHz);
+  const periodFraction = convertToPulses(cycle, basePhase) % 1;
   const stepCount = Math.floor(periodFraction / frequencyHz / FLASH_STEP_SECONDS);
   const ageSeconds = stepCount * FLASH_STEP_SECONDS;
   const intensity = Math.exp(-ageSeconds / FLASH_DECAY_SECONDS) * (1 - ageSeconds * frequencyHz);
